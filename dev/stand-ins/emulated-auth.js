@@ -1,0 +1,5 @@
+export function pointAuthAtEmulator() {}
+
+export function createBrowserAuth() {
+    return { getIdToken: async () => null };
+}

@@ -1,0 +1,3 @@
+export function createVirtualAuth() {
+    return { getIdToken: async () => null };
+}

@@ -1,0 +1,3 @@
+export function createVirtualRecorder() {
+    return null;
+}

@@ -1,0 +1,164 @@
+// Every step gives `{state, announcements, records}`: the next state, what to say, and what to log.
+import { metresBetween } from '@farbeam/functions/shared/geometry.js';
+import { MINUTE_MS } from '@farbeam/functions/shared/time.js';
+import { filterFix, NO_TRACK } from './fix-filter.js';
+import { CLOCKS_AGREE } from './fix-timing.js';
+import { SIGNAL_LOST_MS, STANDING_BELOW_KMH } from './motion.js';
+import { stepSection } from './sections.js';
+import { withoutSilenced } from './silences.js';
+import { closeLog, expireLog, IDLE_LOG, stepLog } from './trip-log.js';
+import { NO_WARNINGS, stepWarnings } from './warnings.js';
+
+const SIGNAL_REMARK_EVERY_MS = 10 * MINUTE_MS;
+const PARKED_WITHIN_M = 150;
+const HALTED_AFTER_MS = MINUTE_MS;
+const WAKES_WITHIN_MS = 30_000;
+
+/** The state of a drive whose GPS was switched on at `nowMs`. */
+export function beginDrive(nowMs) {
+    return {
+        haltedAt: null,
+        log: IDLE_LOG,
+        restingPlace: { t: nowMs },
+        section: null,
+        signal: 'searching',
+        signalRemarkAt: null,
+        sinceMs: nowMs,
+        timing: CLOCKS_AGREE,
+        track: NO_TRACK,
+        warnings: NO_WARNINGS,
+    };
+}
+
+/** A step that changes the trip log alone. */
+export function withLog(state, { log, records }) {
+    return {
+        announcements: [],
+        records,
+        state: log === state.log ? state : { ...state, log },
+    };
+}
+
+/** Ends the trip and forgets where the car was. */
+export function restartDrive(state, nowMs) {
+    return withLog(beginDrive(nowMs), closeLog(state.log));
+}
+
+/** Once the phone's clock is set back, every new fix would look out of order, so the drive starts afresh. */
+export function stepClock(state, nowMs) {
+    if (
+        Math.max(state.sinceMs, state.track.newestFixAt) <=
+        nowMs + SIGNAL_LOST_MS
+    )
+        return { announcements: [], records: [], state };
+
+    const step = restartDrive(state, nowMs);
+
+    return {
+        ...step,
+        state: {
+            ...step.state,
+            warnings: { ...NO_WARNINGS, approaches: state.warnings.approaches },
+        },
+    };
+}
+
+/** Time passing without a believed fix. */
+export function stepSilence(state, nowMs, settings) {
+    const step = withLog(state, expireLog(state.log, nowMs, settings));
+    const { position } = state.track;
+
+    if (
+        state.signal === 'lost' ||
+        nowMs - (position?.t ?? state.sinceMs) <= SIGNAL_LOST_MS
+    )
+        return step;
+
+    // A phone carried indoors from a parked car has nothing to tell its owner.
+    const isWorthSaying =
+        position?.speedKmh >= STANDING_BELOW_KMH &&
+        (state.signalRemarkAt === null ||
+            nowMs - state.signalRemarkAt >= SIGNAL_REMARK_EVERY_MS);
+
+    return {
+        announcements: isWorthSaying ? [{ stage: 'no_gps', t: nowMs }] : [],
+        records: step.records,
+        state: {
+            ...step.state,
+            signal: 'lost',
+            signalRemarkAt: isWorthSaying ? nowMs : state.signalRemarkAt,
+            warnings: { ...NO_WARNINGS, approaches: state.warnings.approaches },
+        },
+    };
+}
+
+// A tunnel and a phone that froze the app both look like silence. Only the second ends as the app is reopened.
+function wasHalted({ newestFixAt, position: previous }, position, reopenedAt) {
+    return (
+        position.link === 'gap' &&
+        reopenedAt - newestFixAt >= HALTED_AFTER_MS &&
+        Math.abs(position.t - reopenedAt) <= WAKES_WITHIN_MS &&
+        metresBetween(previous, position) >= PARKED_WITHIN_M
+    );
+}
+
+/** One fix, with the hazards around it. */
+export function stepDrive(
+    state,
+    fix,
+    { hazards, reopenedAt, settings, silences },
+) {
+    const { believed, track } = filterFix(state.track, fix);
+    const { position } = track;
+
+    if (believed.length === 0)
+        return stepSilence(
+            track === state.track ? state : { ...state, track },
+            fix.t,
+            settings,
+        );
+
+    const isHalt = wasHalted(state.track, position, reopenedAt);
+    const previous = believed[0].link === 'jump' ? null : state.track.position;
+    const input = {
+        hazards: withoutSilenced(hazards, silences, position),
+        isLive: fix.isLive,
+        position,
+        previous,
+        settings,
+    };
+    const { section, ...sectioned } = stepSection(state.section, input);
+    const { warnings, ...warned } = stepWarnings(state.warnings, input);
+    const announcements = [
+        ...warned.announcements,
+        ...sectioned.announcements,
+    ].map((each) => ({ ...each, t: fix.t }));
+    const points = isHalt ? [{ ...position, link: 'halt' }] : believed;
+    const { log, records } = stepLog(state.log, {
+        announcements,
+        limit: warnings.limit,
+        points,
+        previous,
+        settings,
+    });
+    const restingPlace =
+        metresBetween(state.restingPlace, position) < PARKED_WITHIN_M
+            ? state.restingPlace
+            : position;
+    const haltedAt = isHalt ? position.t : state.haltedAt;
+
+    return {
+        announcements,
+        records,
+        state: {
+            ...state,
+            haltedAt,
+            log,
+            restingPlace,
+            section,
+            signal: 'good',
+            track,
+            warnings,
+        },
+    };
+}

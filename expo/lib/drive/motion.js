@@ -1,0 +1,124 @@
+import {
+    bearingTo,
+    degreesApart,
+    metresBetween,
+} from '@farbeam/functions/shared/geometry.js';
+
+export const FASTEST_CAR_KMH = 320;
+export const MOVING_KMH = 10;
+export const SIGNAL_LOST_MS = 10_000;
+export const STANDING_BELOW_KMH = 5;
+
+// Movement shorter than this cannot be told from GPS jitter.
+const CLEAR_MOVE_M = 20;
+const FIRST_HEADING_M = 8;
+const SPEED_WINDOW_MS = 5000;
+const TRAIL_MS = 15_000;
+const HARDEST_SPEED_GAIN_KMH = 40;
+const FALSE_NORTH_DEGREES = 30;
+
+export function speedBetween(from, to) {
+    return (metresBetween(from, to) / (to.t - from.t)) * 3600;
+}
+
+function isKnown(reading) {
+    return Number.isFinite(reading) && reading >= 0;
+}
+
+function measureSpeed(trail, fix) {
+    const base =
+        trail.findLast(
+            (point) =>
+                fix.t - point.t >= SPEED_WINDOW_MS ||
+                metresBetween(point, fix) >= CLEAR_MOVE_M,
+        ) ?? trail[0];
+
+    return {
+        hasClearlyMoved: metresBetween(base, fix) >= CLEAR_MOVE_M,
+        measuredKmh: Math.min(FASTEST_CAR_KMH, speedBetween(base, fix)),
+    };
+}
+
+function chooseSpeed(previous, fix) {
+    const reported = fix.speedKmh;
+    const isPossible = isKnown(reported) && reported <= FASTEST_CAR_KMH;
+
+    if (!previous) return isPossible ? reported : 0;
+    if (
+        isPossible &&
+        reported > 0 &&
+        reported <= previous.speedKmh + HARDEST_SPEED_GAIN_KMH
+    )
+        return reported;
+
+    const { hasClearlyMoved, measuredKmh } = measureSpeed(previous.trail, fix);
+
+    // Android reports an unknown speed as 0.
+    if (reported === 0 && !hasClearlyMoved) return 0;
+    if (!isKnown(reported) || reported === 0) return measuredKmh;
+
+    // A sudden gain counts only when the positions bear it out.
+    return isPossible && reported <= measuredKmh + HARDEST_SPEED_GAIN_KMH
+        ? reported
+        : Math.min(
+              previous.speedKmh || measuredKmh,
+              measuredKmh + HARDEST_SPEED_GAIN_KMH,
+          );
+}
+
+function measureHeading(previous, fix) {
+    const neededM = previous?.heading === null ? FIRST_HEADING_M : CLEAR_MOVE_M;
+    const base = previous?.trail.findLast(
+        (point) => metresBetween(point, fix) >= neededM,
+    );
+
+    return base ? bearingTo(base, fix) : null;
+}
+
+function chooseHeading(previous, fix, speedKmh) {
+    const kept = previous?.heading ?? null;
+
+    if (speedKmh < STANDING_BELOW_KMH) return kept;
+    if (fix.heading > 0) return fix.heading % 360;
+
+    const measured = measureHeading(previous, fix);
+
+    // Android reports an unknown heading as 0, so north counts only when the positions bear it out.
+    if (
+        fix.heading === 0 &&
+        measured !== null &&
+        degreesApart(measured, 0) <= FALSE_NORTH_DEGREES
+    )
+        return 0;
+
+    return measured ?? kept;
+}
+
+function linkFrom(previous, fix) {
+    if (!previous) return 'jump';
+
+    return fix.t - previous.t > SIGNAL_LOST_MS ? 'gap' : 'step';
+}
+
+/**
+ * A fix with a speed and heading that can be trusted, worked out from the fixes before it where needed. Its `link`
+ * says how it follows the previous one: `step`, `gap` (lost signal) or `jump` (no line joins them).
+ */
+export function deriveMotion(previous, fix) {
+    const { lat, lon, t } = fix;
+    const speedKmh = Math.round(chooseSpeed(previous, fix) * 10) / 10;
+    const trail =
+        previous?.trail.filter((point) => t - point.t < TRAIL_MS) ?? [];
+
+    trail.push({ lat, lon, t });
+
+    return {
+        heading: chooseHeading(previous, fix, speedKmh),
+        lat,
+        link: linkFrom(previous, fix),
+        lon,
+        speedKmh,
+        t,
+        trail,
+    };
+}

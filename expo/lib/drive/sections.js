@@ -1,0 +1,142 @@
+import {
+    bearingTo,
+    degreesApart,
+    metresBetween,
+    nearestOnSegment,
+} from '@farbeam/functions/shared/geometry.js';
+import { advanceOdometer, startOdometer } from './odometer.js';
+import { appliesToHeading } from './relevance.js';
+
+const GATE_M = 35;
+// The straight line across a tunnel misses a gate on its bend by up to this share of its length.
+const GAP_GATE_SHARE = 0.15;
+// A section knows only its two ends, so leaving the road shows as driving this far without getting nearer.
+const STRAYED_M = 500;
+const SETTLED_AFTER_MS = 8000;
+const WIDEST_ENTRY_DEGREES = 80;
+
+/** Where and when the car went through a gate between two fixes, or null. */
+function crossing(gate, previous, position, widthM) {
+    const { distanceM, share } = nearestOnSegment(previous, position, gate);
+
+    if (distanceM > widthM || share === 1) return null;
+
+    const between = (field) =>
+        previous[field] + share * (position[field] - previous[field]);
+
+    return { lat: between('lat'), lon: between('lon'), t: between('t') };
+}
+
+function leadsInto(hazard, heading) {
+    const hasOwnDirection = hazard.direction !== null && !hazard.bothDirections;
+
+    return hasOwnDirection
+        ? appliesToHeading(hazard, heading)
+        : degreesApart(bearingTo(hazard, hazard.sectionEnd), heading) <=
+              WIDEST_ENTRY_DEGREES;
+}
+
+function measure(section, point) {
+    const odometer = advanceOdometer(section.odometer, point);
+    const elapsedMs = point.t - section.enteredAt;
+    const remainingM = metresBetween(point, section.hazard.sectionEnd);
+
+    return {
+        ...section,
+        // The first seconds' average would be mostly jitter.
+        averageKmh:
+            elapsedMs < SETTLED_AFTER_MS && point.speedKmh >= 0
+                ? point.speedKmh
+                : (odometer.totalM / elapsedMs) * 3600,
+        nearest:
+            section.nearest?.remainingM <= remainingM
+                ? section.nearest
+                : { drivenM: odometer.totalM, remainingM },
+        odometer,
+        remainingM,
+    };
+}
+
+function enter({ hazards, position, previous }) {
+    for (const hazard of hazards) {
+        if (
+            !hazard.sectionEnd ||
+            hazard.type !== 'average_speed' ||
+            !leadsInto(hazard, position.heading)
+        )
+            continue;
+
+        const entry = crossing(hazard, previous, position, GATE_M);
+
+        if (entry)
+            return measure(
+                {
+                    enteredAt: entry.t,
+                    hasWarned: false,
+                    hazard,
+                    odometer: startOdometer(entry),
+                },
+                position,
+            );
+    }
+
+    return null;
+}
+
+export function isAverageOver({ averageKmh, hazard }) {
+    return (
+        hazard.speedLimit !== null && Math.round(averageKmh) > hazard.speedLimit
+    );
+}
+
+function remark(stage, { averageKmh, hazard }) {
+    return {
+        averageKmh,
+        limitKmh: hazard.speedLimit,
+        sectionId: hazard.id,
+        stage,
+    };
+}
+
+/** Follows the car through an average-speed section: `{hazard, averageKmh, remainingM}`, or null outside one. */
+export function stepSection(section, input) {
+    const { position, previous } = input;
+
+    if (!previous || position.heading === null)
+        return { announcements: [], section: null };
+    if (!section) return { announcements: [], section: enter(input) };
+
+    const exitWidthM = Math.max(
+        GATE_M,
+        GAP_GATE_SHARE * metresBetween(previous, position),
+    );
+    const exit = crossing(
+        section.hazard.sectionEnd,
+        previous,
+        position,
+        exitWidthM,
+    );
+
+    if (exit)
+        return {
+            announcements: [remark('section_end', measure(section, exit))],
+            section: enter({ ...input, previous: exit }),
+        };
+
+    const next = measure(section, position);
+
+    if (next.odometer.totalM - next.nearest.drivenM >= STRAYED_M)
+        return { announcements: [], section: null };
+
+    if (
+        next.hasWarned ||
+        !isAverageOver(next) ||
+        position.t - next.enteredAt < SETTLED_AFTER_MS
+    )
+        return { announcements: [], section: next };
+
+    return {
+        announcements: [remark('section_over', next)],
+        section: { ...next, hasWarned: true },
+    };
+}

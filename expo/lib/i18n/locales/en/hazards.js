@@ -1,0 +1,36 @@
+export const hazards = {
+    controls: {
+        average_speed: 'Average speed check',
+        bus_lane: 'Bus lane check',
+        crosswalk: 'Pedestrian crossing check',
+        lane: 'Lane check',
+        phone: 'Phone use check',
+        red_light: 'Red light check',
+        seatbelt: 'Seat belt check',
+        shoulder: 'Hard shoulder check',
+        speed: 'Speed check',
+        stop_line: 'Stop line check',
+    },
+    lane: 'lane {{lanes}}',
+    lanes: 'lanes {{lanes}}',
+    law: {
+        DE: 'In Germany, using camera warnings while driving is prohibited (StVO §23(1c)).',
+        general:
+            'Check the local law on warning apps. Road signs always come first.',
+        roadHazardsOnly: 'Road hazards only',
+        UA: 'In Ukraine, wartime law restricts sharing the positions of patrols and checkpoints, and road footage.',
+    },
+    limit: 'Speed limit {{limit}}',
+    types: {
+        average_speed: 'Average speed camera',
+        dangerous_section: 'Dangerous section',
+        fixed_speed: 'Speed camera',
+        mobile_camera: 'Mobile camera',
+        other: 'Road hazard',
+        phone_control: 'Phone use camera',
+        police_post: 'Police post',
+        red_light: 'Red light camera',
+        seatbelt_control: 'Seat belt camera',
+        wild_animals: 'Wild animals',
+    },
+};

@@ -1,0 +1,3 @@
+export function createPhoneAuth() {
+    return { getIdToken: async () => null };
+}

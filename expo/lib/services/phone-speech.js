@@ -1,0 +1,74 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+import silenceSound from '../../assets/sounds/silence.wav';
+import toneSound from '../../assets/sounds/tone.wav';
+
+const TONE_MS = 700;
+
+// Fields left out of an audio mode are reset.
+function setInterruptionMode(interruptionMode) {
+    return setAudioModeAsync({
+        interruptionMode,
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+    });
+}
+
+export function createPhoneSpeech() {
+    let hasSetMode = false;
+    let silence;
+    let tone;
+
+    // Speech neither takes audio focus on Android nor gives it back on iOS. A playing player does both.
+    async function holdAudio() {
+        try {
+            // Setting the mode also moves Android's speakerphone routing, so there it is set once.
+            if (Platform.OS === 'ios' || !hasSetMode)
+                await setInterruptionMode('duckOthers');
+
+            hasSetMode = true;
+        } finally {
+            silence ??= createAudioPlayer(silenceSound);
+            silence.loop = true;
+            silence.play();
+        }
+    }
+
+    async function releaseAudio() {
+        silence?.pause();
+
+        // iOS reactivates the session after a phone call, which would duck the music again.
+        if (Platform.OS === 'ios') await setInterruptionMode('mixWithOthers');
+    }
+
+    async function playTone() {
+        tone ??= createAudioPlayer(toneSound);
+        await tone.seekTo(0);
+        tone.play();
+        await new Promise((resolve) => setTimeout(resolve, TONE_MS));
+    }
+
+    function say({ language, text }) {
+        return new Promise((resolve, reject) => {
+            Speech.speak(text, {
+                language,
+                onDone: resolve,
+                onError: reject,
+                onStopped: resolve,
+            });
+        });
+    }
+
+    return {
+        holdAudio,
+        listVoiceTags: async () =>
+            (await Speech.getAvailableVoicesAsync()).map(
+                (voice) => voice.language,
+            ),
+        playTone,
+        releaseAudio,
+        say,
+        stop: () => Speech.stop(),
+    };
+}

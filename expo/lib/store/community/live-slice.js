@@ -1,0 +1,5 @@
+const NONE = [];
+
+export function selectLiveReports() {
+    return NONE;
+}

@@ -1,0 +1,5 @@
+const NONE = [];
+
+export function selectObjects() {
+    return NONE;
+}
