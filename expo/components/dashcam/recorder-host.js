@@ -1,0 +1,3 @@
+export function RecorderHost({ children }) {
+    return children;
+}

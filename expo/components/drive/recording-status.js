@@ -1,0 +1,7 @@
+export function RecordingMark() {
+    return null;
+}
+
+export function RecordingBanner() {
+    return null;
+}

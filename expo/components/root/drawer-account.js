@@ -1,0 +1,3 @@
+export function DrawerAccount() {
+    return null;
+}
