@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../design-system/screen.js';
 import { DashcamSettings } from './dashcam-settings.js';
 import { DisplaySettings } from './display-settings.js';
+import { SilenceSettings } from './silence-settings.js';
 import { TripSettings } from './trip-settings.js';
 import { VoiceSettings } from './voice-settings.js';
 import { DistanceSettings, TypeSettings } from './warning-settings.js';
@@ -22,6 +23,7 @@ export default function SettingsScreen() {
                 <DashcamSettings />
                 <DisplaySettings />
                 <TypeSettings />
+                <SilenceSettings />
             </ScreenScroll>
         </Screen>
     );

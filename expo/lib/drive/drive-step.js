@@ -127,7 +127,17 @@ export function stepDrive(
         previous,
         settings,
     };
-    const { section, ...sectioned } = stepSection(state.section, input);
+    // After a tunnel, an entry that was announced before it may lie far behind.
+    const announced =
+        position.link === 'gap'
+            ? state.warnings.approaches.map(({ hazard }) => hazard)
+            : null;
+    const { section, ...sectioned } = stepSection(
+        state.section,
+        announced
+            ? { ...input, hazards: [...announced, ...input.hazards] }
+            : input,
+    );
     const { warnings, ...warned } = stepWarnings(state.warnings, input);
     const announcements = [
         ...warned.announcements,

@@ -29,6 +29,7 @@ function measureSpeed(trail, fix) {
     const base =
         trail.findLast(
             (point) =>
+                (point.hasSpeed && fix.speedKmh === 0) ||
                 fix.t - point.t >= SPEED_WINDOW_MS ||
                 metresBetween(point, fix) >= CLEAR_MOVE_M,
         ) ?? trail[0];
@@ -84,12 +85,12 @@ function chooseHeading(previous, fix, speedKmh) {
     const measured = measureHeading(previous, fix);
 
     // Android reports an unknown heading as 0, so north counts only when the positions bear it out.
-    if (
-        fix.heading === 0 &&
-        measured !== null &&
-        degreesApart(measured, 0) <= FALSE_NORTH_DEGREES
-    )
-        return 0;
+    if (fix.heading === 0) {
+        const evidence =
+            measured ?? kept ?? (previous ? bearingTo(previous, fix) : 0);
+
+        if (degreesApart(evidence, 0) <= FALSE_NORTH_DEGREES) return 0;
+    }
 
     return measured ?? kept;
 }
@@ -110,7 +111,7 @@ export function deriveMotion(previous, fix) {
     const trail =
         previous?.trail.filter((point) => t - point.t < TRAIL_MS) ?? [];
 
-    trail.push({ lat, lon, t });
+    trail.push({ hasSpeed: fix.speedKmh > 0, lat, lon, t });
 
     return {
         heading: chooseHeading(previous, fix, speedKmh),

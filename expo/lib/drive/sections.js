@@ -12,6 +12,7 @@ const GATE_M = 35;
 const GAP_GATE_SHARE = 0.15;
 // A section knows only its two ends, so leaving the road shows as driving this far without getting nearer.
 const STRAYED_M = 500;
+const JITTER_M = 20;
 const SETTLED_AFTER_MS = 8000;
 const WIDEST_ENTRY_DEGREES = 80;
 
@@ -69,15 +70,12 @@ function enter({ hazards, position, previous }) {
         const entry = crossing(hazard, previous, position, GATE_M);
 
         if (entry)
-            return measure(
-                {
-                    enteredAt: entry.t,
-                    hasWarned: false,
-                    hazard,
-                    odometer: startOdometer(entry),
-                },
-                position,
-            );
+            return {
+                enteredAt: entry.t,
+                hasWarned: false,
+                hazard,
+                odometer: startOdometer(entry),
+            };
     }
 
     return null;
@@ -99,12 +97,14 @@ function remark(stage, { averageKmh, hazard }) {
 }
 
 /** Follows the car through an average-speed section: `{hazard, averageKmh, remainingM}`, or null outside one. */
-export function stepSection(section, input) {
+export function stepSection(openSection, input) {
     const { position, previous } = input;
+    const section =
+        previous && position.heading !== null
+            ? (openSection ?? enter(input))
+            : null;
 
-    if (!previous || position.heading === null)
-        return { announcements: [], section: null };
-    if (!section) return { announcements: [], section: enter(input) };
+    if (!section) return { announcements: [], section: null };
 
     const exitWidthM = Math.max(
         GATE_M,
@@ -117,22 +117,32 @@ export function stepSection(section, input) {
         exitWidthM,
     );
 
-    if (exit)
+    if (exit?.t > section.enteredAt) {
+        const hazards = input.hazards.filter(
+            ({ id }) => id !== section.hazard.id,
+        );
+
         return {
             announcements: [remark('section_end', measure(section, exit))],
-            section: enter({ ...input, previous: exit }),
+            section: stepSection(null, { hazards, position, previous: exit })
+                .section,
         };
+    }
 
     const next = measure(section, position);
+    const drivenM = next.odometer.totalM;
 
-    if (next.odometer.totalM - next.nearest.drivenM >= STRAYED_M)
+    if (drivenM - next.nearest.drivenM >= STRAYED_M)
         return { announcements: [], section: null };
 
-    if (
-        next.hasWarned ||
-        !isAverageOver(next) ||
-        position.t - next.enteredAt < SETTLED_AFTER_MS
-    )
+    const isSurelyOver =
+        position.t - next.enteredAt >= SETTLED_AFTER_MS &&
+        isAverageOver({
+            ...next,
+            averageKmh: next.averageKmh * (1 - JITTER_M / drivenM),
+        });
+
+    if (next.hasWarned || !isSurelyOver)
         return { announcements: [], section: next };
 
     return {

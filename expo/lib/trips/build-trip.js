@@ -52,7 +52,7 @@ function toSpeedingEvent({ first, last, peak }, index, tripId) {
 }
 
 /** A trip's records as `{summary, points, speedingEvents, warnings}`, or null if they hold no point. */
-export function buildTrip(id, records, silences) {
+export function buildTrip(id, records, { isRecording = false, silences }) {
     const {
         end = [],
         limit = [],
@@ -92,8 +92,12 @@ export function buildTrip(id, records, silences) {
             speedingHazardIds: uniq(
                 speedingEvents.map(({ hazardId }) => hazardId),
             ),
-            wasCutOff: end.length === 0,
+            wasCutOff: end.length === 0 && !isRecording,
         },
         warnings: warning.map(({ hazards, t }) => ({ hazards, t })),
     };
+}
+
+export function tripDurationS({ endedAt, startedAt }) {
+    return (Date.parse(endedAt) - Date.parse(startedAt)) / 1000;
 }

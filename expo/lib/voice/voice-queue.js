@@ -1,10 +1,11 @@
-import { noop } from 'es-toolkit';
+import { attemptAsync, noop } from 'es-toolkit';
 
 // A sleeping Bluetooth receiver swallows the start of a phrase, and every receiver plays its end late.
 const LEAD_IN_MS = { auto: 700, aux: 150, bluetooth: 900, speaker: 150 };
 const TAIL_MS = 400;
 // Speech engines can fail without a word.
 const WATCHDOG_MS = 8000;
+const AUDIO_CALL_MS = 1000;
 const SLOWEST_MS_PER_LETTER = 90;
 
 /**
@@ -17,38 +18,36 @@ export function createVoiceQueue({ clock, getAudioRoute, speech }) {
     let burst = null;
     let interrupt = noop;
 
-    // No failure of one audio call may cost the driver the next.
-    async function attempt(call, onFailure = noop) {
-        try {
-            await call();
-        } catch {
-            await onFailure();
-        }
+    // No audio call may cost the driver the next, whether it fails or never answers. Gives whether it ended by itself.
+    function attempt(call, { limitMs = AUDIO_CALL_MS, onStart = noop } = {}) {
+        return new Promise((resolve) => {
+            const cancelLimit = clock.after(limitMs, () => resolve(false));
+            const end = (hasEnded) => {
+                cancelLimit();
+                resolve(hasEnded);
+            };
+
+            onStart(() => end(false));
+            attemptAsync(async () => call()).then(() => end(true));
+        });
     }
 
-    function sound(phrase) {
-        const playTone = () => attempt(() => speech.playTone());
+    async function sound(phrase) {
+        const hasSpoken =
+            phrase.language &&
+            (await attemptAsync(async () => speech.say(phrase)))[0] === null;
 
-        return phrase.language
-            ? attempt(() => speech.say(phrase), playTone)
-            : playTone();
+        if (!hasSpoken) await speech.playTone();
     }
 
     async function speak(phrase) {
-        let cancelWatchdog;
-        const hasEnded = await new Promise((resolve) => {
-            interrupt = () => resolve(false);
-            cancelWatchdog = clock.after(
-                Math.max(
-                    WATCHDOG_MS,
-                    phrase.text.length * SLOWEST_MS_PER_LETTER,
-                ),
-                interrupt,
-            );
-            sound(phrase).then(() => resolve(true));
+        const hasEnded = await attempt(() => sound(phrase), {
+            limitMs: Math.max(
+                WATCHDOG_MS,
+                phrase.text.length * SLOWEST_MS_PER_LETTER,
+            ),
+            onStart: (cutShort) => (interrupt = cutShort),
         });
-
-        cancelWatchdog();
 
         if (!hasEnded) await attempt(() => speech.stop());
     }

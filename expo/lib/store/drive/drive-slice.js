@@ -14,6 +14,7 @@ const INITIAL_STATE = {
     // The driver's toggle.
     isSwitchedOn: true,
     reopenedAt: 0,
+    switchOffAt: null,
     // Whether "While using" has cost the driver warnings in this run.
     wasPausedInBackground: false,
 };

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@farbeam/functions/shared/time.js';
+import { HOUR_MS, MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import {
     restartDrive,
     stepClock,
@@ -126,13 +126,36 @@ export function shutDown() {
     };
 }
 
+// The last minute is counted apart, so that a clock set forward cannot stop a moving car's warnings.
+function restIfParked() {
+    return (dispatch, getState, { clock }) => {
+        const { device, drive } = getState();
+        const restedMs =
+            clock.now() -
+            Math.max(drive.engine.restingPlace.t, drive.reopenedAt);
+        const isDue =
+            drive.gps !== 'off' &&
+            !device.isInForeground &&
+            restedMs >= SWITCH_OFF_STANDING_MS - MINUTE_MS;
+
+        if (isDue !== (drive.switchOffAt !== null))
+            dispatch(
+                driveChanged({
+                    switchOffAt: isDue ? clock.now() + MINUTE_MS : null,
+                }),
+            );
+        else if (isDue && clock.now() >= drive.switchOffAt)
+            dispatch(switchWarnings(false));
+    };
+}
+
 export function passTime() {
     return (dispatch, getState, { clock }) => {
         const nowMs = clock.now();
 
         dispatch(applyStep(stepClock(getState().drive.engine, nowMs)));
 
-        const { device, drive, settings } = getState();
+        const { drive, settings } = getState();
         const step = stepSilence(drive.engine, nowMs, settings);
 
         dispatch(
@@ -141,17 +164,6 @@ export function passTime() {
             ),
         );
         dispatch(watchCountry());
-
-        const restingSince = Math.max(
-            drive.engine.restingPlace.t,
-            drive.reopenedAt,
-        );
-
-        if (
-            drive.isSwitchedOn &&
-            !device.isInForeground &&
-            nowMs - restingSince >= SWITCH_OFF_STANDING_MS
-        )
-            dispatch(switchWarnings(false));
+        dispatch(restIfParked());
     };
 }

@@ -58,7 +58,10 @@ export function receiveFixes(delivered) {
                 applyStep(
                     stepDrive(drive.engine, fix, {
                         hazards,
-                        reopenedAt: drive.reopenedAt,
+                        // A pause under "While using" is not the phone's doing.
+                        reopenedAt: drive.wasPausedInBackground
+                            ? 0
+                            : drive.reopenedAt,
                         settings,
                         silences,
                     }),

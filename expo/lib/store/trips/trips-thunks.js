@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit';
 import { buildTrip, SHORTEST_TRIP_M } from '../../trips/build-trip.js';
+import { writeGpx } from '../../trips/trip-gpx.js';
 import { selectSilences } from './silences-slice.js';
 import {
     selectOpenTripId,
@@ -8,18 +9,34 @@ import {
     tripSummarised,
 } from './trips-slice.js';
 
+const EXPORTS_FOLDER = 'exports';
+
 /** Gives `{summary, points, speedingEvents, warnings}`, or null. */
-export function loadTrip(tripId) {
+export function loadTrip(tripId, { isRecording, silences } = {}) {
     return async (dispatch, getState, { tripArchive }) =>
-        buildTrip(
-            tripId,
-            await tripArchive.read(tripId),
-            selectSilences(getState()),
-        );
+        buildTrip(tripId, await tripArchive.read(tripId), {
+            isRecording,
+            silences: silences ?? selectSilences(getState()),
+        });
+}
+
+export function shareTrip(trip) {
+    return async (dispatch, getState, { files, system }) => {
+        const name = `farbeam-${trip.summary.startedAt.slice(0, 16).replace(':', '')}Z.gpx`;
+
+        await files.remove(EXPORTS_FOLDER);
+        await files.write(`${EXPORTS_FOLDER}/${name}`, writeGpx(trip));
+        await system.share({
+            mimeType: 'application/gpx+xml',
+            name,
+            uri: await files.uri(`${EXPORTS_FOLDER}/${name}`),
+        });
+    };
 }
 
 export function deleteTrip(tripId) {
-    return async (dispatch, getState, { tripArchive }) => {
+    return async (dispatch, getState, { files, tripArchive }) => {
+        await files.remove(EXPORTS_FOLDER);
         await tripArchive.remove(tripId);
         dispatch(tripsDropped([tripId]));
     };

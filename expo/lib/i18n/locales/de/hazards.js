@@ -1,1 +1,36 @@
-export const hazards = {};
+export const hazards = {
+    controls: {
+        average_speed: 'Abschnittsmessung',
+        bus_lane: 'Busspurkontrolle',
+        crosswalk: 'Kontrolle am Zebrastreifen',
+        lane: 'Spurkontrolle',
+        phone: 'Handykontrolle',
+        red_light: 'Rotlichtkontrolle',
+        seatbelt: 'Gurtkontrolle',
+        shoulder: 'Standspurkontrolle',
+        speed: 'Tempokontrolle',
+        stop_line: 'Kontrolle der Haltelinie',
+    },
+    lane: 'Spur {{lanes}}',
+    lanes: 'Spuren {{lanes}}',
+    law: {
+        DE: 'In Deutschland ist es verboten, Blitzerwarnungen während der Fahrt zu nutzen (§ 23 Abs. 1c StVO).',
+        general:
+            'Prüfen Sie, was vor Ort für Warn-Apps gilt. Verkehrszeichen gehen immer vor.',
+        roadHazardsOnly: 'Nur Gefahrenstellen',
+        UA: 'In der Ukraine schränkt das Kriegsrecht das Teilen der Standorte von Streifen und Kontrollposten sowie von Straßenaufnahmen ein.',
+    },
+    limit: 'Tempolimit {{limit}}',
+    types: {
+        average_speed: 'Abschnittskontrolle',
+        dangerous_section: 'Gefährliche Strecke',
+        fixed_speed: 'Blitzer',
+        mobile_camera: 'Mobiler Blitzer',
+        other: 'Gefahrenstelle',
+        phone_control: 'Handyblitzer',
+        police_post: 'Polizeikontrolle',
+        red_light: 'Ampelblitzer',
+        seatbelt_control: 'Gurtkamera',
+        wild_animals: 'Wildwechsel',
+    },
+};

@@ -14,11 +14,9 @@ export const settings = {
         label: 'Warning distance',
     },
     silences: {
-        detail: 'Since {{date}} · {{place}}',
         emptyBody:
             'If a camera on a parallel road keeps warning you, open the trip and tap “Not my road”.',
         emptyTitle: 'Nothing is silenced',
-        label: 'Not my road',
         undo: 'Undo',
     },
     trips: {

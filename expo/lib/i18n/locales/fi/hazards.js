@@ -1,1 +1,36 @@
-export const hazards = {};
+export const hazards = {
+    controls: {
+        average_speed: 'Keskinopeuden valvonta',
+        bus_lane: 'Bussikaistan valvonta',
+        crosswalk: 'Suojatien valvonta',
+        lane: 'Kaistavalvonta',
+        phone: 'Puhelimen käytön valvonta',
+        red_light: 'Liikennevalojen valvonta',
+        seatbelt: 'Turvavyön valvonta',
+        shoulder: 'Pientareen valvonta',
+        speed: 'Nopeusvalvonta',
+        stop_line: 'Pysäytysviivan valvonta',
+    },
+    lane: 'kaista {{lanes}}',
+    lanes: 'kaistat {{lanes}}',
+    law: {
+        DE: 'Saksassa kameravaroitusten käyttö ajon aikana on kielletty (StVO §23(1c)).',
+        general:
+            'Tarkista, mitä paikallinen laki sanoo varoitussovelluksista. Liikennemerkit ovat aina etusijalla.',
+        roadHazardsOnly: 'Vain tien vaarat',
+        UA: 'Ukrainassa sota-ajan laki rajoittaa partioiden ja tarkastuspisteiden sijaintien sekä tiellä kuvatun videon jakamista.',
+    },
+    limit: 'Nopeusrajoitus {{limit}}',
+    types: {
+        average_speed: 'Keskinopeuskamera',
+        dangerous_section: 'Vaarallinen osuus',
+        fixed_speed: 'Nopeuskamera',
+        mobile_camera: 'Siirrettävä kamera',
+        other: 'Vaara tiellä',
+        phone_control: 'Puhelinvalvonta',
+        police_post: 'Poliisipartio',
+        red_light: 'Punavalokamera',
+        seatbelt_control: 'Turvavyökamera',
+        wild_animals: 'Villieläimiä',
+    },
+};
