@@ -2,6 +2,9 @@ import { mapValues } from 'es-toolkit';
 import { del, entries, set } from 'idb-keyval';
 import { createMemoryFiles } from '../stand-ins/memory-files.js';
 
+/** The promise of each recording's Blob, by URI, until it is adopted. */
+export const cameraCache = new Map();
+
 /** The files service in memory, with every change written through to IndexedDB. */
 export function createBrowserFiles() {
     const contents = new Map();
@@ -31,8 +34,8 @@ export function createBrowserFiles() {
     const { contents: _, ...files } = {
         ...createMemoryFiles(writtenThrough),
         async adopt(uri, name) {
-            writtenThrough.set(name, await (await fetch(uri)).blob());
-            URL.revokeObjectURL(uri);
+            writtenThrough.set(name, await cameraCache.get(uri));
+            cameraCache.delete(uri);
         },
         async uri(name) {
             const content = contents.get(name);

@@ -1,9 +1,19 @@
+const SCHEME = 'memory:';
+
 /** The files service over a Map from name to text or Blob, with the phone's refusal to move onto a file. */
 export function createMemoryFiles(contents = new Map()) {
     const namesUnder = (folder) =>
         [...contents.keys()].filter((name) => name.startsWith(`${folder}/`));
 
+    async function move(from, to) {
+        if (!contents.has(from) || contents.has(to))
+            throw new Error(`Cannot move ${from} to ${to}.`);
+
+        contents.set(to, contents.get(from)).delete(from);
+    }
+
     return {
+        adopt: (uri, name) => move(uri.replace(SCHEME, ''), name),
         contents,
         exists: async (name) => contents.has(name),
         freeBytes: async () => 64 * 1024 ** 3,
@@ -23,19 +33,14 @@ export function createMemoryFiles(contents = new Map()) {
                 };
             });
         },
-        async move(from, to) {
-            if (!contents.has(from) || contents.has(to))
-                throw new Error(`Cannot move ${from} to ${to}.`);
-
-            contents.set(to, contents.get(from)).delete(from);
-        },
+        move,
         read: async (name) => contents.get(name) ?? null,
         async remove(name) {
             if (contents.delete(name) || /\.\w+$/.test(name)) return;
 
             for (const each of namesUnder(name)) contents.delete(each);
         },
-        uri: async (name) => `memory:${name}`,
+        uri: async (name) => `${SCHEME}${name}`,
         write: async (name, text) => void contents.set(name, text),
     };
 }
