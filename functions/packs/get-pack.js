@@ -2,30 +2,57 @@ import { z } from 'zod';
 import { CallError } from '../http/call-error.js';
 import { sendGzipped } from '../http/send-gzipped.js';
 import { countrySchema } from '../shared/countries.js';
-import { countryDocument } from './country-documents.js';
+import { countryDocument, replyDocument } from './country-documents.js';
+import { againIfOvertaken } from './overtaken.js';
 import { readBytes } from './stored-bytes.js';
 
-export function createGetPack({ db }) {
-    async function handle(exchange) {
-        const { country } = exchange.input;
-        const record = countryDocument(db, country);
-        const pack = (await record.get()).get('pack');
+const schema = z.object({
+    country: countrySchema,
+    since: z.coerce.number().int().min(0).optional(),
+});
 
-        if (!pack)
+export function createGetPack({ db }) {
+    // A build never changes, so an instance reads each of its replies once.
+    const cacheByCountry = new Map();
+
+    async function readReply(country, buildId, since) {
+        if (cacheByCountry.get(country)?.buildId !== buildId)
+            cacheByCountry.set(country, { buildId, replies: new Map() });
+
+        const { replies } = cacheByCountry.get(country);
+
+        if (!replies.has(since)) {
+            replies.set(
+                since,
+                await readBytes(replyDocument(db, country, buildId, since)),
+            );
+        }
+
+        return replies.get(since);
+    }
+
+    async function findReply({ country, since }) {
+        const build = (await countryDocument(db, country).get()).get('pack');
+
+        if (!build)
             throw new CallError(
                 'not-found',
                 `No pack has been published for ${country}.`,
             );
 
-        sendGzipped(
-            exchange,
-            await readBytes(record.collection('builds').doc(pack.buildId)),
+        return readReply(
+            country,
+            build.buildId,
+            build.sinceVersions.includes(since) ? since : null,
         );
     }
 
-    return {
-        handle,
-        method: 'GET',
-        schema: z.object({ country: countrySchema }),
-    };
+    async function handle(exchange) {
+        sendGzipped(
+            exchange,
+            await againIfOvertaken(() => findReply(exchange.input)),
+        );
+    }
+
+    return { handle, method: 'GET', schema };
 }

@@ -1,8 +1,19 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { OvertakenError } from './overtaken.js';
+
 // A Firestore document holds at most 1 MiB.
 const PART_BYTES = 900_000;
 
-export async function writeBytes(document, bytes) {
-    for (let index = 0; index * PART_BYTES < bytes.length; index += 1) {
+export function gzipJson(value) {
+    return gzipSync(JSON.stringify(value), { level: 9 });
+}
+
+/** Stores a value of any size, gzipped, in the `parts` under a document. */
+export async function writeJson(document, value) {
+    const bytes = gzipJson(value);
+    const count = Math.ceil(bytes.length / PART_BYTES);
+
+    for (let index = 0; index < count; index += 1) {
         await document
             .collection('parts')
             .doc(String(index).padStart(3, '0'))
@@ -11,6 +22,7 @@ export async function writeBytes(document, bytes) {
                     index * PART_BYTES,
                     (index + 1) * PART_BYTES,
                 ),
+                count,
             });
     }
 }
@@ -18,5 +30,12 @@ export async function writeBytes(document, bytes) {
 export async function readBytes(document) {
     const { docs } = await document.collection('parts').get();
 
+    if (docs.length !== docs[0]?.get('count'))
+        throw new OvertakenError(`Parts of ${document.path} are missing.`);
+
     return Buffer.concat(docs.map((part) => part.get('bytes')));
+}
+
+export async function readJson(document) {
+    return JSON.parse(gunzipSync(await readBytes(document)));
 }

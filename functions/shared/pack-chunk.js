@@ -1,47 +1,21 @@
 // A chunk holds hazards as columns, sorted by latitude, which gzip far better than a list of objects
 // and can be searched without building any.
 import { hazardSchema } from './hazard.js';
+import {
+    cellAt,
+    encodeColumn,
+    encodeNumbers,
+    numberAt,
+} from './pack-columns.js';
 
 const UNITS_PER_DEGREE = 1e5;
-const PICK_SYMBOLS = '0123456789abcdefghijklmnopqrstuvwxyz';
 const NUMBERED_ID = /^(.*?)([1-9]\d{0,14})$/;
 const FIELDS = Object.keys(hazardSchema.shape).filter(
     (field) => !['id', 'lat', 'lon'].includes(field),
 );
 
-function toUnits(degrees) {
+export function toUnits(degrees) {
     return Math.round(degrees * UNITS_PER_DEGREE);
-}
-
-/** Few distinct values become a table with one symbol a row; many stay a plain list. */
-function encodeColumn(cells) {
-    const symbolByKey = new Map();
-    const values = [];
-    let picks = '';
-
-    for (const cell of cells) {
-        const key =
-            cell !== null && typeof cell === 'object'
-                ? JSON.stringify(cell)
-                : cell;
-
-        if (!symbolByKey.has(key)) {
-            if (values.length === PICK_SYMBOLS.length) return { values: cells };
-
-            symbolByKey.set(key, PICK_SYMBOLS[values.length]);
-            values.push(cell);
-        }
-
-        picks += symbolByKey.get(key);
-    }
-
-    return values.length > 1 ? { picks, values } : { values };
-}
-
-function cellAt({ picks, values }, row) {
-    if (picks) return values[PICK_SYMBOLS.indexOf(picks[row])];
-
-    return values[values.length === 1 ? 0 : row];
 }
 
 /** Takes hazards as `hazardSchema` gives them. Positions are rounded to about a metre. */
@@ -58,11 +32,15 @@ export function encodeChunk(hazards) {
     const ids = rows.map(({ id }) => NUMBERED_ID.exec(id) ?? [id, id, 0]);
 
     return {
-        idNumbers: ids.map((parts) => Number(parts[2])),
-        idStems: encodeColumn(ids.map((parts) => parts[1])),
-        latSteps: lats.map((lat, row) => lat - (lats[row - 1] ?? 0)),
-        lonOffsets: lons.map((lon) => lon - west),
+        count: rows.length,
+        south: lats[0] ?? 0,
         west,
+        idStems: encodeColumn(ids.map((parts) => parts[1])),
+        idNumbers: encodeNumbers(ids.map((parts) => Number(parts[2]))),
+        lonOffsets: encodeNumbers(lons.map((lon) => lon - west)),
+        latSteps: encodeNumbers(
+            lats.map((lat, row) => lat - (lats[row - 1] ?? lat)),
+        ),
         fields: Object.fromEntries(
             FIELDS.map((field) => [
                 field,
@@ -74,25 +52,26 @@ export function encodeChunk(hazards) {
 
 /** Opens a chunk's positions for searching; a row becomes a Hazard only when asked for. */
 export function openChunk({
+    count,
     fields,
     idNumbers,
     idStems,
     latSteps,
     lonOffsets,
+    south,
     west,
 }) {
-    const count = latSteps.length;
     const lats = new Float64Array(count);
     const lons = new Float64Array(count);
 
-    for (let row = 0, latUnits = 0; row < count; row += 1) {
-        latUnits += latSteps[row];
+    for (let row = 0, latUnits = south; row < count; row += 1) {
+        latUnits += numberAt(latSteps, row);
         lats[row] = latUnits / UNITS_PER_DEGREE;
-        lons[row] = (west + lonOffsets[row]) / UNITS_PER_DEGREE;
+        lons[row] = (west + numberAt(lonOffsets, row)) / UNITS_PER_DEGREE;
     }
 
     function idAt(row) {
-        return `${cellAt(idStems, row)}${idNumbers[row] || ''}`;
+        return `${cellAt(idStems, row)}${numberAt(idNumbers, row) || ''}`;
     }
 
     function hazardAt(row) {
@@ -117,4 +96,14 @@ export function decodeChunk(chunk) {
     const { count, hazardAt } = openChunk(chunk);
 
     return Array.from({ length: count }, (_, row) => hazardAt(row));
+}
+
+/** The tightest bounds around an opened chunk. */
+export function boundsOfChunk({ count, lats, lons }) {
+    return [
+        lons.reduce((west, lon) => Math.min(west, lon)),
+        lats[0],
+        lons.reduce((east, lon) => Math.max(east, lon)),
+        lats[count - 1],
+    ];
 }

@@ -6,7 +6,11 @@ export const MANIFEST = {
     format: 1,
     schema: z.object({
         chunks: z.array(
-            z.object({ bounds: z.array(z.number()), file: z.string() }),
+            z.object({
+                bounds: z.array(z.number()),
+                checksum: z.number(),
+                file: z.string(),
+            }),
         ),
         downloadedAt: z.string(),
         hazardCount: z.int(),

@@ -1,68 +1,52 @@
-import { openChunk } from '@farbeam/functions/shared/pack-chunk.js';
-import { checksumOf, packSchema } from '@farbeam/functions/shared/pack.js';
+import { boundsOfChunk } from '@farbeam/functions/shared/pack-chunk.js';
 import { toIso } from '@farbeam/functions/shared/time.js';
 import { AppError } from '../app-error.js';
 import { summariseChunk } from './chunk-summary.js';
 import { packPath } from './pack-files.js';
 
-/** Checks a download and writes its chunks beside the pack in use. Gives the manifest that names them. */
+/** Writes an opened download's new chunks beside the pack in use. Gives the manifest that names them. */
 export async function writePack(
     { clock, files, randomId },
-    country,
-    body,
+    { chunkAt, reply },
     onProgress,
 ) {
-    const { data: pack } = packSchema.safeParse(body);
-
-    if (pack?.country !== country) throw new AppError('corrupt');
-
+    const { checksums, country, hazardCount, sizeBytes, version } = reply;
     const stem = randomId().slice(-12);
     const chunks = [];
     const overview = [];
-    let hazardCount = 0;
+    let counted = 0;
 
-    for (const [index, chunk] of pack.hazards.entries()) {
-        const text = JSON.stringify(chunk);
-
-        if (checksumOf(text) !== pack.checksums[index])
-            throw new AppError('corrupt');
-
-        const opened = openChunk(chunk);
-        const { count, lats, lons } = opened;
-        const file = `${stem}-${index}.json`;
+    async function write(suffix, text) {
+        const file = `${stem}-${suffix}.json`;
 
         await files.write(packPath(country, file), text);
+
+        return file;
+    }
+
+    for (let index = 0; index < checksums.length; index += 1) {
+        const { checksum, file, opened, text } = await chunkAt(index);
+
         chunks.push({
-            bounds: [
-                Math.min(...lons),
-                lats[0],
-                Math.max(...lons),
-                lats[count - 1],
-            ],
-            file,
+            bounds: boundsOfChunk(opened),
+            checksum,
+            file: file ?? (await write(index, text)),
         });
         overview.push(summariseChunk(opened));
-        hazardCount += count;
-        onProgress((index + 1) / pack.hazards.length);
+        counted += opened.count;
+        onProgress((index + 1) / checksums.length);
         // File writes block JavaScript on the phone, so fixes get a turn between chunks.
         await clock.yield();
     }
 
-    if (hazardCount !== pack.hazardCount) throw new AppError('corrupt');
-
-    const overviewFile = `${stem}-overview.json`;
-
-    await files.write(
-        packPath(country, overviewFile),
-        JSON.stringify(overview),
-    );
+    if (counted !== hazardCount) throw new AppError('corrupt');
 
     return {
         chunks,
         downloadedAt: toIso(clock.now()),
         hazardCount,
-        overviewFile,
-        sizeBytes: pack.sizeBytes,
-        version: pack.version,
+        overviewFile: await write('overview', JSON.stringify(overview)),
+        sizeBytes,
+        version,
     };
 }

@@ -1,47 +1,107 @@
 import { MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import { AppError } from '../../app-error.js';
+import { selectIsOnline } from '../device/device-slice.js';
+import { messageShown } from '../status/status-slice.js';
 import {
     downloadEnded,
     downloadProgressed,
+    downloadStarted,
+    packRemoved,
+    selectCountryToRefresh,
     shelfChanged,
 } from './packs-slice.js';
 
 // On Android the limit covers the whole download, which may run over a rural mobile network.
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+const PROGRESS_STEPS = 20;
 
-export function updatePack(country) {
+function isDownloading({ packs }, country) {
+    return country in packs.progress;
+}
+
+function download(query) {
     return async (dispatch, getState, { api, shelf }) => {
-        if (country in getState().packs.progress) return;
+        const { country, since } = query;
+        const body = await api.get('getPack', query, {
+            timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        });
 
-        const report = (share) =>
-            dispatch(
-                downloadProgressed({
-                    country,
-                    share: Math.round(share * 20) / 20,
-                }),
-            );
+        // The driver may have removed the country meanwhile.
+        if (!isDownloading(getState(), country)) return;
 
         try {
-            report(0);
-            await shelf.install(
-                country,
-                await api.get(
-                    'getPack',
-                    { country },
-                    { timeoutMs: DOWNLOAD_TIMEOUT_MS },
+            await shelf.install(country, body, (share) =>
+                dispatch(
+                    downloadProgressed({
+                        country,
+                        share:
+                            Math.round(share * PROGRESS_STEPS) / PROGRESS_STEPS,
+                    }),
                 ),
-                report,
             );
-            dispatch(shelfChanged(shelf.summaries()));
-            dispatch(downloadEnded({ country }));
         } catch (error) {
+            if (!since || error.code !== 'corrupt') throw error;
+
+            await dispatch(download({ country }));
+        }
+    };
+}
+
+/** Fetches a country's changes, or its whole pack where they cannot be applied. */
+export function updatePack(country) {
+    return async (dispatch, getState, { clock, shelf }) => {
+        if (isDownloading(getState(), country)) return;
+
+        const { damaged, installed } = getState().packs;
+        const since = !damaged[country] && installed[country]?.version;
+        let errorCode = null;
+
+        dispatch(downloadStarted(country));
+
+        try {
+            await dispatch(download(since ? { country, since } : { country }));
+        } catch (error) {
+            errorCode = error instanceof AppError ? error.code : 'storage';
+        }
+
+        if (!isDownloading(getState(), country)) return;
+        if (!errorCode) dispatch(shelfChanged(shelf.summaries()));
+
+        dispatch(
+            downloadEnded({
+                country,
+                endedAt: clock.now(),
+                errorCode,
+                isOnline: selectIsOnline(getState()),
+            }),
+        );
+    };
+}
+
+export function removePack(country) {
+    return async (dispatch, getState, { shelf }) => {
+        dispatch(packRemoved(country));
+
+        try {
+            await shelf.remove(country);
+        } catch {
             dispatch(
-                downloadEnded({
-                    country,
-                    errorCode:
-                        error instanceof AppError ? error.code : 'storage',
-                }),
+                messageShown({ key: 'database:remove.failed', tone: 'danger' }),
             );
         }
+
+        dispatch(shelfChanged(shelf.summaries()));
+    };
+}
+
+/** Renews stale packs, repairs damaged ones and retries failed downloads. */
+export function refreshPacks() {
+    return (dispatch, getState, { clock, isPackCheckDue }) => {
+        const country =
+            selectIsOnline(getState()) &&
+            isPackCheckDue() &&
+            selectCountryToRefresh(getState(), clock.now());
+
+        return country ? dispatch(updatePack(country)) : undefined;
     };
 }
