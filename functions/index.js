@@ -1,4 +1,23 @@
 import { connectFirebase } from './connect-firebase.js';
 import { createFunctions } from './create-functions.js';
 
-export const { getPack, publishPacks } = createFunctions(connectFirebase());
+export const {
+    cleanUp,
+    codeChannels,
+    deleteAccount,
+    getPack,
+    getProfile,
+    leaderboard,
+    publishPacks,
+    realtime,
+    renameProfile,
+    requestCode,
+    sendFeedback,
+    submitReport,
+    verifyCode,
+    vote,
+} = createFunctions({
+    ...connectFirebase(),
+    mailSender: null,
+    smsSender: null,
+});

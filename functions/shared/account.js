@@ -3,6 +3,7 @@ import { z } from 'zod';
 // firestore.rules holds a display name to the same limits.
 export const NAME_LENGTH = { min: 2, max: 30 };
 export const CODE_DIGITS = 6;
+export const RATING_PERIODS = ['weekly', 'all-time'];
 
 export const renameSchema = z.object({
     displayName: z
