@@ -108,13 +108,11 @@ for (const unknown of [null, -1, 0]) {
         });
 
         await phone.drive(
-            car
-                .drive(100, 600)
-                .map((fix) => ({
-                    ...fix,
-                    heading: unknown,
-                    speedKmh: unknown,
-                })),
+            car.drive(100, 600).map((fix) => ({
+                ...fix,
+                heading: unknown,
+                speedKmh: unknown,
+            })),
         );
 
         assertNear(phone.select(selectPosition).speedKmh, 100, 0.01);
