@@ -100,6 +100,7 @@ export function driveApp(page) {
 
             if (isOnline) await untilPackIsReady(region);
         },
+        untilPackIsReady,
     };
 }
 

@@ -11,6 +11,7 @@ export const STANDING_BELOW_KMH = 5;
 
 // Movement shorter than this cannot be told from GPS jitter.
 const CLEAR_MOVE_M = 20;
+const STEADY_MOVE_M = 50;
 const FIRST_HEADING_M = 8;
 const SPEED_WINDOW_MS = 5000;
 const TRAIL_MS = 15_000;
@@ -67,10 +68,9 @@ function chooseSpeed(previous, fix) {
           );
 }
 
-function measureHeading(previous, fix) {
-    const neededM = previous?.heading === null ? FIRST_HEADING_M : CLEAR_MOVE_M;
+function headingOver(previous, fix, lengthM) {
     const base = previous?.trail.findLast(
-        (point) => metresBetween(point, fix) >= neededM,
+        (point) => metresBetween(point, fix) >= lengthM,
     );
 
     return base ? bearingTo(base, fix) : null;
@@ -82,17 +82,27 @@ function chooseHeading(previous, fix, speedKmh) {
     if (speedKmh < STANDING_BELOW_KMH) return kept;
     if (fix.heading > 0) return fix.heading % 360;
 
-    const measured = measureHeading(previous, fix);
+    const measured =
+        headingOver(
+            previous,
+            fix,
+            kept === null ? FIRST_HEADING_M : CLEAR_MOVE_M,
+        ) ?? kept;
+
+    if (fix.heading !== 0) return measured;
 
     // Android reports an unknown heading as 0, so north counts only when the positions bear it out.
-    if (fix.heading === 0) {
-        const evidence =
-            measured ?? kept ?? (previous ? bearingTo(previous, fix) : 0);
+    const evidence = [
+        measured ?? headingOver(previous, fix, 0) ?? 0,
+        headingOver(previous, fix, STEADY_MOVE_M),
+    ];
 
-        if (degreesApart(evidence, 0) <= FALSE_NORTH_DEGREES) return 0;
-    }
-
-    return measured ?? kept;
+    return evidence.some(
+        (heading) =>
+            heading !== null && degreesApart(heading, 0) <= FALSE_NORTH_DEGREES,
+    )
+        ? 0
+        : measured;
 }
 
 function linkFrom(previous, fix) {

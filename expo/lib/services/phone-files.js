@@ -42,7 +42,12 @@ export const phoneFiles = {
         return file.exists ? file.text() : null;
     },
     async remove(name) {
-        [fileAt(name), folderAt(name)].find((entry) => entry.exists)?.delete();
+        // iOS refuses even to construct a File at a folder's path.
+        const { exists, isDirectory } = Paths.info(
+            Paths.join(Paths.document, DATA_FOLDER, name),
+        );
+
+        if (exists) (isDirectory ? folderAt(name) : fileAt(name)).delete();
     },
     uri: async (name) => fileAt(name).uri,
     write: async (name, text) => placeFor(name).write(text),

@@ -7,8 +7,10 @@ import toneSound from '../../assets/sounds/tone.wav';
 const TONE_MS = 700;
 
 // Fields left out of an audio mode are reset.
-function setInterruptionMode(interruptionMode) {
+function setInterruptionMode(interruptionMode, { isMicrophoneOn = false }) {
     return setAudioModeAsync({
+        // iOS has one audio session, and a playback-only mode would take the dashcam's microphone.
+        allowsRecording: Platform.OS === 'ios' && isMicrophoneOn,
         interruptionMode,
         playsInSilentMode: true,
         shouldPlayInBackground: true,
@@ -21,11 +23,11 @@ export function createPhoneSpeech() {
     let tone;
 
     // Speech neither takes audio focus on Android nor gives it back on iOS. A playing player does both.
-    async function holdAudio() {
+    async function holdAudio(audio) {
         try {
             // Setting the mode also moves Android's speakerphone routing, so there it is set once.
             if (Platform.OS === 'ios' || !hasSetMode)
-                await setInterruptionMode('duckOthers');
+                await setInterruptionMode('duckOthers', audio);
 
             hasSetMode = true;
         } finally {
@@ -35,11 +37,12 @@ export function createPhoneSpeech() {
         }
     }
 
-    async function releaseAudio() {
+    async function releaseAudio(audio) {
         silence?.pause();
 
         // iOS reactivates the session after a phone call, which would duck the music again.
-        if (Platform.OS === 'ios') await setInterruptionMode('mixWithOthers');
+        if (Platform.OS === 'ios')
+            await setInterruptionMode('mixWithOthers', audio);
     }
 
     async function playTone() {

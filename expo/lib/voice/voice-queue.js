@@ -11,9 +11,9 @@ const SLOWEST_MS_PER_LETTER = 90;
 /**
  * Speaks one phrase at a time, ducking other audio for the length of a burst.
  *
- * `speech` is the device: `holdAudio()`, `releaseAudio()`, `say({text, language})`, `stop()` and `playTone()`.
+ * `speech` is the device: `holdAudio(audio)`, `releaseAudio(audio)`, `say({text, language})`, `stop()` and `playTone()`.
  */
-export function createVoiceQueue({ clock, getAudioRoute, speech }) {
+export function createVoiceQueue({ clock, getAudio, speech }) {
     let waiting = [];
     let burst = null;
     let interrupt = noop;
@@ -57,8 +57,8 @@ export function createVoiceQueue({ clock, getAudioRoute, speech }) {
     }
 
     async function runBurst() {
-        await attempt(() => speech.holdAudio());
-        await pause(LEAD_IN_MS[getAudioRoute()]);
+        await attempt(() => speech.holdAudio(getAudio()));
+        await pause(LEAD_IN_MS[getAudio().route]);
 
         while (waiting.length > 0) {
             const phrase = waiting.shift()();
@@ -67,7 +67,7 @@ export function createVoiceQueue({ clock, getAudioRoute, speech }) {
             if (waiting.length === 0) await pause(TAIL_MS);
         }
 
-        await attempt(() => speech.releaseAudio());
+        await attempt(() => speech.releaseAudio(getAudio()));
     }
 
     async function drain() {

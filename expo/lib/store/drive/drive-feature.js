@@ -1,6 +1,7 @@
 import { createPacer } from '../../create-pacer.js';
 import { createTurns } from '../../create-turns.js';
 import { createVoiceQueue } from '../../voice/voice-queue.js';
+import { selectCameraMode } from '../dashcam/dashcam-selectors.js';
 import { selectIsInForeground } from '../device/device-slice.js';
 import { refreshPermission } from '../device/device-thunks.js';
 import { selectShouldWatch, selectSignal } from './drive-selectors.js';
@@ -15,7 +16,11 @@ function createTools({ clock, speech }, { getState }) {
         isRecheckDue: createPacer(clock, RECHECK_EVERY_MS),
         voice: createVoiceQueue({
             clock,
-            getAudioRoute: () => getState().settings.audioRoute,
+            getAudio: () => ({
+                isMicrophoneOn:
+                    selectCameraMode(getState()) === 'recordWithSound',
+                route: getState().settings.audioRoute,
+            }),
             speech,
         }),
     };
