@@ -6,7 +6,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.js';
 import { Text } from './text.js';
@@ -69,22 +69,24 @@ export function Sheet({
     });
 
     useEffect(() => {
-        const back = BackHandler.addEventListener(
-            'hardwareBackPress',
-            closeOnBack,
-        );
-
         isMounted.current = true;
         modal.current.present();
 
-        return () => {
-            isMounted.current = false;
-            back.remove();
-        };
+        return () => void (isMounted.current = false);
+    }, []);
+
+    useEffect(() => {
+        if (Platform.OS !== 'android') return undefined;
+
+        return BackHandler.addEventListener('hardwareBackPress', closeOnBack)
+            .remove;
     }, []);
 
     return (
         <BottomSheetModal
+            // Left alone, the whole sheet is announced as one slider.
+            accessibilityLabel={null}
+            accessibilityRole={null}
             accessible={false}
             animationConfigs={ANIMATION}
             backdropComponent={isForm ? HoldingBackdrop : Backdrop}
@@ -97,6 +99,7 @@ export function Sheet({
             }
             onDismiss={() => isMounted.current && onClose()}
             ref={modal}
+            stackBehavior="push"
             topInset={top}
         >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

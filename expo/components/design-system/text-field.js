@@ -40,6 +40,7 @@ export function TextField({ control, error, label, name, testID, ...props }) {
                 onChangeText={field.onChange}
                 placeholderTextColor={palette.muted}
                 readOnly={isMoving}
+                ref={field.ref}
                 style={[
                     inputStyle(palette, { hasError: fieldState.invalid }),
                     isMoving && { backgroundColor: palette.inset },
