@@ -21,18 +21,19 @@ const TOWNS = {
     RU: 'Moscow',
     UA: 'Kyiv',
 };
+const ANTARCTIC_LAT = -60;
 const TOWN_RADIUS_M = 7000;
 const BLOCK_M = 280;
 
 // A ring that crosses the antimeridian would otherwise be drawn as a band around the world.
 function unwrap(ring) {
-    let previous = ring[0][0];
+    const crosses = ring.some(
+        ([lon], index) => index > 0 && Math.abs(lon - ring[index - 1][0]) > 180,
+    );
 
-    return ring.map(([lon, lat]) => {
-        previous = lon + 360 * Math.round((previous - lon) / 360);
-
-        return [previous, lat];
-    });
+    return crosses
+        ? ring.map(([lon, lat]) => [lon < -160 ? lon + 360 : lon, lat])
+        : ring;
 }
 
 function areas(kind) {
@@ -41,6 +42,7 @@ function areas(kind) {
         .flatMap(({ geometry: { coordinates, type } }) =>
             type === 'Polygon' ? [coordinates] : coordinates,
         )
+        .filter(([[[, lat]]]) => lat > ANTARCTIC_LAT)
         .map((rings) => ({
             geometry: { coordinates: rings.map(unwrap), type: 'Polygon' },
             properties: { kind },

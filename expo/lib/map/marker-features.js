@@ -1,4 +1,6 @@
-import { pointFeature } from './geojson.js';
+import { metresBetween } from '@farbeam/functions/shared/geometry.js';
+import { minBy } from 'es-toolkit';
+import { pointFeature, toPlace } from './geojson.js';
 
 /** One hazard, drawn at `place`. Properties name the images that its layers draw. */
 export function hazardFeature(hazard, place = hazard) {
@@ -6,6 +8,8 @@ export function hazardFeature(hazard, place = hazard) {
         bothDirections,
         direction = null,
         id,
+        lat,
+        lon,
         source = 'official',
         type,
     } = hazard;
@@ -13,6 +17,8 @@ export function hazardFeature(hazard, place = hazard) {
     return pointFeature(place, {
         count: 1,
         id,
+        lat,
+        lon,
         type,
         ...(source !== 'official' && { source }),
         ...(direction !== null && {
@@ -47,4 +53,11 @@ export function clusterFeature({ count, lat, lon, type }, place) {
         type,
         ...(count > 1 && spell(count)),
     });
+}
+
+/** A finger covers several markers, or another marker's wedge. */
+export function nearestFeature(features, place) {
+    return minBy(features, ({ geometry }) =>
+        metresBetween(toPlace(geometry.coordinates), place),
+    );
 }

@@ -27,6 +27,7 @@ export function MapboxMap({
     images,
     initialCamera,
     label,
+    language,
     onCameraChange,
     onLongPress,
     prepare,
@@ -71,6 +72,7 @@ export function MapboxMap({
         <MapView
             accessibilityLabel={label}
             attributionPosition={{ bottom: MARGIN, left: MARGIN + LOGO_WIDTH }}
+            localizeLabels={{ locale: language }}
             logoPosition={{ bottom: MARGIN, left: MARGIN }}
             onCameraChanged={reportCamera}
             onLongPress={({ geometry }) =>

@@ -4,13 +4,15 @@ const STYLE_URLS = {
     dark: 'mapbox://styles/mapbox/dark-v11',
     light: 'mapbox://styles/mapbox/streets-v12',
 };
-const GIVE_UP_AFTER_MS = 8000;
+// Android never reports a loading error, so only waiting tells. A cached style loads at once.
+const ONLINE_WAIT_MS = 8000;
+const OFFLINE_WAIT_MS = 2500;
 
 /**
  * The style props of a Mapbox map. Until a style has loaded none of our layers draw, so one that fails or
  * stalls gives way to a plain background. A change of connection or scheme tries the real one again.
  */
-export function useMapboxStyle({ background, isOnline, language, scheme }) {
+export function useMapboxStyle({ background, isOnline, scheme }) {
     const attempt = `${scheme} ${isOnline}`;
     const [loadedScheme, setLoadedScheme] = useState(null);
     const [failedAttempt, setFailedAttempt] = useState(null);
@@ -27,11 +29,11 @@ export function useMapboxStyle({ background, isOnline, language, scheme }) {
 
         const timer = setTimeout(
             () => setFailedAttempt(attempt),
-            GIVE_UP_AFTER_MS,
+            isOnline ? ONLINE_WAIT_MS : OFFLINE_WAIT_MS,
         );
 
         return () => clearTimeout(timer);
-    }, [attempt, isLoading]);
+    }, [attempt, isLoading, isOnline]);
 
     if (hasFailed)
         return {
@@ -49,7 +51,6 @@ export function useMapboxStyle({ background, isOnline, language, scheme }) {
         };
 
     return {
-        localizeLabels: { locale: language },
         onDidFinishLoadingStyle: () => setLoadedScheme(scheme),
         // Each missing tile of a usable map is reported too.
         onMapLoadingError: () => isLoading && setFailedAttempt(attempt),
