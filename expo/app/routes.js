@@ -1,8 +1,8 @@
 import Database from 'lucide-react-native/icons/database';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Map from 'lucide-react-native/icons/map';
+import Projector from 'lucide-react-native/icons/projector';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -32,7 +32,7 @@ export const ROUTES = [
     },
     {
         component: HudScreen,
-        glyph: FlipHorizontal2,
+        glyph: Projector,
         isPushed: true,
         name: 'Hud',
         options: {

@@ -10,6 +10,7 @@ const VARIANTS = {
     headline: 'font-heavy text-headline',
     label: 'font-heavy text-label uppercase tracking-[0.8px]',
     number: 'font-number text-body',
+    reading: 'font-number text-reading',
     strong: 'font-strong text-body',
     title: 'font-heavy text-title',
 };

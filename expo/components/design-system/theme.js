@@ -65,6 +65,7 @@ export const TYPE_SCALE = {
     header: [18, 24],
     headline: [32, 38],
     label: [11, 15],
+    reading: [26, 32],
     title: [21, 27],
 };
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Map from 'lucide-react-native/icons/map';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import Power from 'lucide-react-native/icons/power';
+import Projector from 'lucide-react-native/icons/projector';
 import Video from 'lucide-react-native/icons/video';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -22,9 +23,15 @@ import { ReportButton } from './report-button.js';
 
 const SHORTCUTS = [
     { glyph: Map, route: 'Map' },
-    { glyph: FlipHorizontal2, route: 'Hud' },
+    { glyph: Projector, route: 'Hud' },
     { glyph: Video, route: 'Dashcam' },
 ];
+const TOGGLE_GLYPHS = {
+    startTrip: Play,
+    startWarnings: Power,
+    stopTrip: CircleStop,
+    stopWarnings: Power,
+};
 const BUTTON_SIZE = 56;
 
 export function DriveShortcuts() {
@@ -70,7 +77,7 @@ export function DriveControls() {
             />
             <ReportButton />
             <IconButton
-                glyph={isStart ? Play : Square}
+                glyph={TOGGLE_GLYPHS[toggle]}
                 label={t(`toggle.${toggle}`)}
                 onPress={() => dispatch(pressToggle())}
                 size={BUTTON_SIZE}

@@ -1,9 +1,11 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectHasPreciseLocation } from '../../lib/store/device/device-slice.js';
+import { selectOpenTripId } from '../../lib/store/trips/trips-slice.js';
 import { MenuButton, Page } from '../design-system/screen.js';
 import { useIsLandscape } from '../design-system/use-is-landscape.js';
 import { useIsShown } from '../design-system/use-is-shown.js';
+import { useKeepAwake } from '../design-system/use-keep-awake.js';
 import { DriveBanners } from './drive-banners.js';
 import { DriveControls, DriveShortcuts } from './drive-controls.js';
 import { GpsBadge } from './gps-badge.js';
@@ -41,13 +43,11 @@ function Notices({ className }) {
 }
 
 function PortraitLayout() {
-    const { height, width } = useWindowDimensions();
-
     return (
         <View className="flex-1 gap-2 px-4 py-3">
             <StatusRow />
             <Notices className="shrink grow-0" />
-            <Speedometer size={Math.min((width - 48) / 2.45, height * 0.16)} />
+            <Speedometer />
             <SectionCard />
             <HazardCard />
             <DriveShortcuts />
@@ -57,13 +57,11 @@ function PortraitLayout() {
 }
 
 function LandscapeLayout() {
-    const { height, width } = useWindowDimensions();
-
     return (
         <View className="flex-1 flex-row gap-4 px-4 py-3">
             <View className="flex-1 gap-2">
                 <StatusRow />
-                <Speedometer size={Math.min(width / 6.4, height * 0.36)} />
+                <Speedometer />
                 <DriveShortcuts />
             </View>
             <View className="flex-1 gap-2">
@@ -80,6 +78,8 @@ export default function DriveScreen() {
     const hasPreciseLocation = useSelector(selectHasPreciseLocation);
     const isShown = useIsShown();
     const Layout = useIsLandscape() ? LandscapeLayout : PortraitLayout;
+
+    useKeepAwake('drive', useSelector(selectOpenTripId) !== null && isShown);
 
     if (!hasPreciseLocation) return <LocationExplainer />;
 

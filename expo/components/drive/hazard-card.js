@@ -73,7 +73,7 @@ export function HazardCard() {
                         <Text
                             testID="hazard-card-distance"
                             tone={look.tone}
-                            variant="figure"
+                            variant="reading"
                         >
                             {formats.roughDistance(upcoming.distanceM)}
                         </Text>

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +8,8 @@ import { selectSettings } from '../../lib/store/settings/settings-slice.js';
 import { FIXED_COLORS } from '../design-system/theme.js';
 import { useIsLandscape } from '../design-system/use-is-landscape.js';
 import { useIsShown } from '../design-system/use-is-shown.js';
+import { useKeepAwake } from '../design-system/use-keep-awake.js';
 import { useNow } from '../design-system/use-now.js';
-import { useServices } from '../design-system/use-services.js';
 import { HudHazard, HudSection, HudSpeed } from './hud-readouts.js';
 
 // Hours of bright digits in one place would burn into an OLED screen.
@@ -18,22 +17,17 @@ const DRIFT_POINTS = [0, 4, 8, 4, 0, -4, -8, -4];
 
 export default function HudScreen({ navigation }) {
     const { t } = useTranslation('drive');
-    const { system } = useServices();
     const { height, width } = useWindowDimensions();
     const { left, right } = useSafeAreaInsets();
     const { hudBrightnessPercent } = useSelector(selectSettings);
     const isLandscape = useIsLandscape();
-    const isShown = useIsShown();
     const drift =
         DRIFT_POINTS[Math.floor(useNow() / MINUTE_MS) % DRIFT_POINTS.length];
     const unit = isLandscape
         ? Math.min(height * 1.1, (width - left - right - 24) / 2)
-        : Math.min(width, height / 1.5);
+        : Math.min(width - 16, height / 1.5);
 
-    useEffect(
-        () => (isShown ? system.keepAwake('hud') : undefined),
-        [isShown, system],
-    );
+    useKeepAwake('hud', useIsShown());
 
     return (
         <Pressable

@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '../design-system/button.js';
@@ -12,11 +13,13 @@ export function OnboardingStep({
     body,
     children,
     glyph,
+    isEndShown = false,
     progress: { count, number, onBack },
     title,
     tone,
 }) {
     const { t } = useTranslation('onboarding');
+    const scroller = useRef(null);
     const stepLabel = t('step', { number, total: count });
 
     return (
@@ -44,7 +47,14 @@ export function OnboardingStep({
                         {stepLabel}
                     </Text>
                 </View>
-                <ScrollView contentContainerClassName="gap-4 p-4" tabIndex={0}>
+                <ScrollView
+                    contentContainerClassName="gap-4 p-4"
+                    onContentSizeChange={() =>
+                        isEndShown && scroller.current.scrollToEnd()
+                    }
+                    ref={scroller}
+                    tabIndex={0}
+                >
                     <IconTile glyph={glyph} size={64} tone={tone} />
                     <Text role="heading" variant="headline">
                         {title}

@@ -38,19 +38,17 @@ export function RegionStep({ progress }) {
     return (
         <OnboardingStep
             actions={
-                <>
-                    {region && <LegalNotice country={region} />}
-                    <Button
-                        isDisabled={!region}
-                        isLarge
-                        label={t('region.action')}
-                        onPress={finish}
-                        testID="onboarding-next-button"
-                    />
-                </>
+                <Button
+                    isDisabled={!region}
+                    isLarge
+                    label={t('region.action')}
+                    onPress={finish}
+                    testID="onboarding-next-button"
+                />
             }
             body={t('region.body')}
             glyph={Earth}
+            isEndShown={region !== null}
             progress={progress}
             title={t('region.title')}
         >
@@ -64,6 +62,7 @@ export function RegionStep({ progress }) {
                 testID="region"
                 value={region}
             />
+            {region && <LegalNotice country={region} />}
         </OnboardingStep>
     );
 }
