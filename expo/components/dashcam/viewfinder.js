@@ -42,7 +42,7 @@ export function Viewfinder() {
     useEffect(() => {
         let isCurrent = isClear;
 
-        slot.current.measureInWindow((left, top, width, height) => {
+        slot.current.measure((x, y, width, height, left, top) => {
             if (isCurrent && width > 0 && height > 0)
                 placePreview({ height, left, top, width });
         });

@@ -12,7 +12,7 @@ const OVERDUE_MS = 3 * SECOND_MS;
  *
  * `recorder` is the device: `open({hasSound})`, `close()`, `record(durationS)` for a file's URI, `stop()`,
  * `listLeftovers()` for the `{uri, modifiedAtMs}` of files never taken over, `getAccess()` for
- * `{camera, microphone}`, `requestAccess(name)`, and the view `Preview`.
+ * `{camera, microphone}`, `requestAccess(name)`, the view `Preview`, and optionally `needsReopening()`.
  */
 export function createCamera({ clock, recorder }) {
     const inTurn = createTurns();
@@ -26,7 +26,8 @@ export function createCamera({ clock, recorder }) {
     }
 
     async function open({ hasSound }) {
-        if (opened?.hasSound === hasSound) return;
+        if (opened?.hasSound === hasSound && !recorder.needsReopening?.())
+            return;
 
         close();
         opened = { hasSound };

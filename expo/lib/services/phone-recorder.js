@@ -2,14 +2,22 @@ import { delay } from 'es-toolkit';
 import { Camera, CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createRef, useSyncExternalStore } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { VIDEO_BITS_PER_S } from '../dashcam/clip-rules.js';
 
 const OPEN_TIMEOUT_MS = 10_000;
+// On Android a view that is being destroyed also unbinds the camera from its successor.
+const RELEASE_MS = 300;
 // Both systems can report the camera ready before its video output exists.
 const NOT_READY_CODES = ['ERR_CAMERA_OUTPUT_NOT_READY', 'E_RECORDING_FAILED'];
 const NOT_READY_RETRIES = 5;
 const RETRY_AFTER_MS = 200;
+
+function isLandscape() {
+    const { height, width } = Dimensions.get('window');
+
+    return width > height;
+}
 
 // Android lets an app ask again after one refusal.
 function accessOf({ canAskAgain, granted }) {
@@ -43,9 +51,10 @@ async function listLeftovers() {
 export function createPhoneRecorder() {
     const view = createRef();
     const listeners = new Set();
-    let mountCount = 0;
     let element = null;
     let failRecording = null;
+    let releasing = null;
+    let wasLandscape = false;
 
     function subscribe(listener) {
         listeners.add(listener);
@@ -62,8 +71,16 @@ export function createPhoneRecorder() {
         return useSyncExternalStore(subscribe, () => element);
     }
 
-    function open({ hasSound }) {
+    function close() {
+        show(null);
+        releasing = delay(RELEASE_MS);
+    }
+
+    async function open({ hasSound }) {
         let timer;
+
+        await releasing;
+        wasLandscape = isLandscape();
 
         return new Promise((resolve, reject) => {
             function fail({ message }) {
@@ -75,11 +92,9 @@ export function createPhoneRecorder() {
                 () => fail({ message: 'The camera did not open.' }),
                 OPEN_TIMEOUT_MS,
             );
-            mountCount += 1;
             show(
                 <CameraView
                     facing="back"
-                    key={mountCount}
                     mode="video"
                     mute={!hasSound}
                     onCameraReady={resolve}
@@ -120,9 +135,12 @@ export function createPhoneRecorder() {
     }
 
     return {
-        close: () => show(null),
+        close,
         getAccess,
         listLeftovers,
+        // Android fixes the video's rotation when the view is mounted.
+        needsReopening: () =>
+            Platform.OS === 'android' && isLandscape() !== wasLandscape,
         open,
         Preview,
         record,
