@@ -145,11 +145,7 @@ export function recoverClips() {
             }
 
             for (const take of unclaimed) {
-                // No video is left of it, only its protection perhaps.
-                if (!isSaved(take)) {
-                    await dispatch(deleteClip(take.id));
-                    dispatch(failureShown('lost'));
-                }
+                if (!isSaved(take)) dispatch(failureShown('lost'));
 
                 dispatch(takeClosed(take.id));
             }
