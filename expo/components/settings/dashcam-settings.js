@@ -20,7 +20,7 @@ import { Segmented } from '../design-system/segmented.js';
 import { useFormats } from '../design-system/use-formats.js';
 import { useSetting, useSwitchSetting } from './use-setting.js';
 
-const CAPS_MB = [512, 1024, 2048, 4096, 8192, 16_384, 32_768];
+const CAPS_MB = [512, 1024, 2048, 4096, 8192, 16_384];
 
 function CapRow() {
     const { t } = useTranslation('dashcam');

@@ -35,7 +35,7 @@ export const dashcam = {
         protectedDetail: 'Er bleibt, bis Sie ihn löschen.',
         share: 'Teilen',
         size: 'Größe',
-        trip: 'Fahrt um {{time}}',
+        trip: 'Fahrt\u00A0um\u00A0{{time}}',
         unplayable:
             'Der Clip lässt sich hier nicht abspielen. Vielleicht brach die Aufnahme ab. Sie können die Datei trotzdem teilen.',
         unprotect: 'Schutz aufheben',

@@ -35,7 +35,7 @@ export const dashcam = {
         protectedDetail: 'It stays until you delete it.',
         share: 'Share',
         size: 'Size',
-        trip: 'Trip at {{time}}',
+        trip: 'Trip\u00A0at\u00A0{{time}}',
         unplayable:
             'This clip cannot be played here. It may have been cut off. You can still share the file.',
         unprotect: 'Unprotect',

@@ -35,7 +35,7 @@ export const dashcam = {
         protectedDetail: 'Säilyy, kunnes poistat sen.',
         share: 'Jaa',
         size: 'Koko',
-        trip: 'Matka klo {{time}}',
+        trip: 'Matka\u00A0klo\u00A0{{time}}',
         unplayable:
             'Leikettä ei voi toistaa tässä. Kuvaus on ehkä katkennut. Voit silti jakaa tiedoston.',
         unprotect: 'Poista suojaus',
