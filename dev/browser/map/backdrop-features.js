@@ -42,7 +42,7 @@ function areas(kind) {
         .flatMap(({ geometry: { coordinates, type } }) =>
             type === 'Polygon' ? [coordinates] : coordinates,
         )
-        .filter(([[[, lat]]]) => lat > ANTARCTIC_LAT)
+        .filter(([shore = []]) => shore.some(([, lat]) => lat > ANTARCTIC_LAT))
         .map((rings) => ({
             geometry: { coordinates: rings.map(unwrap), type: 'Polygon' },
             properties: { kind },

@@ -14,12 +14,17 @@ import { Text } from './text.js';
 export const IsInSheetContext = createContext(false);
 
 const ANIMATION = { duration: 220 };
+// On narrower phones, a long German or Finnish word in the title needs the icon's room.
+const LEADING_FROM_WIDTH = 360;
 
+// Hidden from screen readers, which have the close button: the library's hint for it is always English.
 function Backdrop(props) {
     return (
         <BottomSheetBackdrop
             {...props}
-            accessibilityLabel={useTranslation().t('close')}
+            accessibilityLabel={null}
+            accessibilityRole={null}
+            accessible={false}
             appearsOnIndex={0}
             disappearsOnIndex={-1}
             opacity={0.35}
@@ -60,7 +65,7 @@ export function Sheet({
     const { t } = useTranslation();
     const modal = useRef(null);
     const isMounted = useRef(true);
-    const { height } = useWindowDimensions();
+    const { height, width } = useWindowDimensions();
     const { bottom, left, right, top } = useSafeAreaInsets();
     const closeOnBack = useEffectEvent(() => {
         onClose();
@@ -116,7 +121,7 @@ export function Sheet({
                     testID={testID}
                 >
                     <View className="flex-row items-center gap-3">
-                        {leading}
+                        {width >= LEADING_FROM_WIDTH && leading}
                         <View className="flex-1">
                             <Text role="heading" variant="title">
                                 {title}

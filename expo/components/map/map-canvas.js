@@ -31,11 +31,12 @@ export function MapUnavailable() {
  */
 export function MapCanvas(props) {
     const { i18n } = useTranslation();
-    const { MapView } = useServices();
+    const { clock, MapView } = useServices();
 
     return (
         <MapView
             background={usePalette().inset}
+            clock={clock}
             images={MAP_IMAGES}
             isOnline={useSelector(selectIsOnline)}
             language={i18n.language}

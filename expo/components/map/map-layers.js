@@ -93,7 +93,23 @@ export function selectionLayers(scheme) {
 }
 
 export function carLayers() {
-    return [imageLayer('car-marker', 'image', turnedBy('heading'))];
+    // Smaller from afar, where it would cover the counts around it.
+    const size = [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        WEDGE_ZOOM - 3,
+        0.6 / IMAGE_SCALE,
+        WEDGE_ZOOM,
+        1 / IMAGE_SCALE,
+    ];
+
+    return [
+        imageLayer('car-marker', 'image', {
+            'icon-size': size,
+            ...turnedBy('heading'),
+        }),
+    ];
 }
 
 export function trackLayers(scheme) {

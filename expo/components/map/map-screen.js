@@ -50,7 +50,7 @@ function HazardMap() {
     const endTask = () => setTask({});
 
     function showHazard(pressed) {
-        camera.lift(pressed, height / 4);
+        camera.lift(pressed, height / 3);
         setTask({ hazard: pressed });
     }
 

@@ -12,7 +12,7 @@ const OFFLINE_WAIT_MS = 2500;
  * The style props of a Mapbox map. Until a style has loaded none of our layers draw, so one that fails or
  * stalls gives way to a plain background. A change of connection or scheme tries the real one again.
  */
-export function useMapboxStyle({ background, isOnline, scheme }) {
+export function useMapboxStyle({ background, clock, isOnline, scheme }) {
     const attempt = `${scheme} ${isOnline}`;
     const [loadedScheme, setLoadedScheme] = useState(null);
     const [failedAttempt, setFailedAttempt] = useState(null);
@@ -27,13 +27,10 @@ export function useMapboxStyle({ background, isOnline, scheme }) {
     useEffect(() => {
         if (!isLoading) return undefined;
 
-        const timer = setTimeout(
-            () => setFailedAttempt(attempt),
-            isOnline ? ONLINE_WAIT_MS : OFFLINE_WAIT_MS,
+        return clock.after(isOnline ? ONLINE_WAIT_MS : OFFLINE_WAIT_MS, () =>
+            setFailedAttempt(attempt),
         );
-
-        return () => clearTimeout(timer);
-    }, [attempt, isLoading, isOnline]);
+    }, [attempt, clock, isLoading, isOnline]);
 
     if (hasFailed)
         return {
