@@ -21,7 +21,7 @@ async function requireListening(address) {
 /** Runs `work(services)` on the project that the environment names, and never on a guessed one. */
 export async function withProject(work) {
     const { env } = process;
-    const project = env.GOOGLE_CLOUD_PROJECT || env.GCLOUD_PROJECT;
+    const project = env.GCLOUD_PROJECT || env.GOOGLE_CLOUD_PROJECT;
     const emulator = env.FIRESTORE_EMULATOR_HOST;
 
     if (!project || (project.startsWith('demo-') && !emulator)) {
@@ -34,6 +34,9 @@ export async function withProject(work) {
         env.METADATA_SERVER_DETECTION = 'none';
         await requireListening(emulator);
     }
+
+    // Otherwise the SDK prefers the project of a key file, or of a setting left over in the shell.
+    env.FIREBASE_CONFIG = JSON.stringify({ projectId: project });
 
     const services = connectFirebase();
 

@@ -82,8 +82,12 @@ function extendChangeSets(previous, pack, hazards) {
  * All that `getPack` can say about a country's next version, as `{pack, changeSets}`. `previous` is the
  * same for the version before, if there is one, and is given back when the hazards are still the same.
  */
-export function buildReplies({ country, hazards, previous }) {
-    const version = (previous?.pack.version ?? 0) + 1;
+export function buildReplies({
+    country,
+    hazards,
+    previous,
+    version = (previous?.pack.version ?? 0) + 1,
+}) {
     const pack = buildPack({ country, hazards, version });
 
     if (isEqual(pack.checksums, previous?.pack.checksums)) return previous;

@@ -82,13 +82,20 @@ async function publishOnce(db, country) {
         standing.journalId,
         previous,
     );
+    const lastVersion = standing.build?.version ?? 0;
+
     // A country that never had hazards gets no pack, so that the app does not call it ready.
-    const replies =
-        previous || hazards.length > 0
-            ? buildReplies({ country, hazards, previous })
-            : previous;
+    if (lastVersion === 0 && hazards.length === 0)
+        return { changed: false, hazardCount: 0, invalid, version: 0 };
+
+    const replies = buildReplies({
+        country,
+        hazards,
+        previous,
+        version: lastVersion + 1,
+    });
     const changed = replies !== previous;
-    const version = replies?.pack.version ?? 0;
+    const { version } = replies.pack;
 
     if (changed) {
         const build = await writeBuild(db, country, replies);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildsCollection, replyDocument } from './country-documents.js';
+import { OvertakenError } from './overtaken.js';
 import { readJson, writeJson } from './stored-bytes.js';
 
 /** Stores replies where no download finds them yet. Gives the country's `pack` field that would serve them. */
@@ -20,14 +21,21 @@ export async function writeBuild(db, country, { changeSets, pack }) {
     };
 }
 
+/** Gives null if any of it is gone, so that the next version can be built without it. */
 export async function readBuild(db, country, { buildId, sinceVersions }) {
-    const [pack, ...changeSets] = await Promise.all(
-        [null, ...sinceVersions].map((since) =>
-            readJson(replyDocument(db, country, buildId, since)),
-        ),
-    );
+    try {
+        const [pack, ...changeSets] = await Promise.all(
+            [null, ...sinceVersions].map((since) =>
+                readJson(replyDocument(db, country, buildId, since)),
+            ),
+        );
 
-    return { changeSets, pack };
+        return { changeSets, pack };
+    } catch (error) {
+        if (error instanceof OvertakenError) return null;
+
+        throw error;
+    }
 }
 
 /** Spares the version before this one, which downloads may still be reading. */

@@ -15,6 +15,16 @@ const TYPE_WORDS = Object.entries({
     police_post: /police.post|пост дпс/i,
 });
 
+// Map editors repeat a point's fields in its description, as lines of "name: value".
+function labelledNumbers(text) {
+    const lines = text.replace(/<br\s*\/?>/gi, '\n');
+
+    return Array.from(
+        lines.matchAll(/^([^:\n]{1,80}): *(\d+(?: ?mph)?(?:\n\d+$)*)/gm),
+        ([, name, value]) => [columnName(name), value],
+    );
+}
+
 /** A point of a POI list, GPX or KML. Its free text may name a limit or a kind, but never a certain direction. */
 export function namedPointFields(point) {
     const details = Object.entries(point.details).map(([name, value]) => [
@@ -26,6 +36,7 @@ export function namedPointFields(point) {
         .filter((value) => typeof value === 'string');
     const text = words.join(' | ');
     const limits = details
+        .concat(words.flatMap(labelledNumbers))
         .filter(([name]) => LIMIT_FIELD.test(name))
         .map(([, value]) => limitInValue(value));
 

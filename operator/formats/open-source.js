@@ -65,6 +65,12 @@ function openTable(text, dialect) {
     return isSheet(table) ? readSheet(table) : readPoiTable(table);
 }
 
+function openerFor(text) {
+    if (/^\s*</.test(text)) return openXml;
+
+    return /^\s*(\{|\[\s*([{[\]"]|null))/.test(text) ? openJson : openTable;
+}
+
 /**
  * Tells a list's format from its text, and gives `{entries, toFields(entry)}` with any of these traits:
  * - `isNumbered`: its ids may be mere row numbers
@@ -73,13 +79,9 @@ function openTable(text, dialect) {
  * - `isExport`: it is a sheet of corrections, whose rows carry a `mark`
  */
 export function openSource(text, dialect) {
-    const [first] = /\S/.exec(text) ?? [];
+    if (!/\S/.test(text)) throw new Error('The file is empty.');
 
-    if (!first) throw new Error('The file is empty.');
-
-    const open =
-        { '<': openXml, '[': openJson, '{': openJson }[first] ?? openTable;
-    const source = open(text, dialect);
+    const source = openerFor(text)(text, dialect);
 
     if (!source) {
         throw new Error(

@@ -4,15 +4,16 @@ import { MAX_LIMIT_KMH } from '../../functions/shared/hazard.js';
 const KMH_PER_MPH = 1.609344;
 const UNIT = String.raw`(?:km\s?/?\s?[ht]|kph|mph|км\s?/?\s?(?:ч|год|сағ))`;
 const CAMERA_WORD = String.raw`(?:radar|blitzer|tempo|limit|speed|maxspeed|speedcam|(?:nopeus)?[ck]amera|(?:nopeus)?rajoitus|радар|камера|ограничение|обмеження|скорост[ьи]|швидк(?:ість|ості))`;
-const LIMITS = String.raw`(?<!\d[.,]?)\d{1,3}(?:\s?/\s?\d{2,3})?(?![.,]?\d)`;
-const NOT_A_DISTANCE = String.raw`(?!\p{L}|-\p{L}|\+|\s?(?:km|m|км|м|лет|років)(?!\p{L}))`;
+const LIMITS = String.raw`(?<!\d)\d{1,3}(?:/\d{2,3})?(?![.,]?\d)`;
+// House 50a, an ordinal, kilometre 50+200, a distance, and a street named after an anniversary.
+const NOT_A_PLACE = String.raw`(?!\p{L}|-\p{sc=Cyrillic}|\+|\s?(?:km|m|км|м|лет|років)(?!\p{L}))`;
 const STATED_LIMITS = [
     new RegExp(String.raw`@\s*(${LIMITS}(?:\s*mph)?)`, 'giu'),
     new RegExp(String.raw`(${LIMITS}\s*${UNIT})`, 'giu'),
 ];
 // A country code may stand in between, as in "Radar DE 50".
 const AFTER_WORD = new RegExp(
-    String.raw`(?<!\p{L})${CAMERA_WORD}(?:[\s_](?:${COUNTRIES.join('|')}|fix\p{L}*|fest|mobile?))?[\s_:=([-]*(${LIMITS})${NOT_A_DISTANCE}`,
+    String.raw`(?<!\p{L})${CAMERA_WORD}(?:[\s_](?:${COUNTRIES.join('|')}|fix\p{L}*|fest|mobile?))?[\s_:=([-]*(${LIMITS})${NOT_A_PLACE}`,
     'giu',
 );
 

@@ -11,6 +11,7 @@ const COLUMNS_BY_COUNT = {
     7: ['idx', ...COLUMNS],
     9: ['idx', ...COLUMNS, 'distance', 'angle'],
 };
+const NUMBER_FORMATTING = /[\s.,'](?=\d{3}(?!\d))|[.,]00?$/g;
 const ONE_WAY = 1;
 const TWO_WAYS = 2;
 const CONTROL_WORDS = Object.entries({
@@ -106,13 +107,14 @@ export function readSpeedcam(
             skip(
                 `TYPE ${quote(record.type)} is unknown in the ${dialect} dialect`,
             );
-        const number = isNumber(record.idx) ? toNumber(record.idx) : record.idx;
 
         if (notHazard) skip(`${notHazard} is not a hazard`);
 
         return {
             controls: controls && union(controls, controlsIn(comment)),
-            id: record.idx ? `speedcam-${number}` : null,
+            id: record.idx
+                ? `speedcam-${record.idx.replace(NUMBER_FORMATTING, '')}`
+                : null,
             speedLimit: limitInValue(record.speed),
             type,
             ...position,

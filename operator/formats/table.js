@@ -1,10 +1,13 @@
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
+import { requireWithinLimit } from '../limits.js';
 import { isNumber } from './cells.js';
 import { skip } from './entries.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
+// Counting these refuses an oversized list long before parsing it would.
+const LINE_WITH_POSITION = /\d[.,]\d+"?[,;\t|] ?"?-?\d+[.,]\d.*/g;
 const LAT_NAMES = /^(y|lat|latitude|широта|breite|breitengrad)$/;
 const LON_NAMES =
     /^(x|lon|lng|long|longitude|долгота|довгота|länge|längengrad)$/;
@@ -28,7 +31,9 @@ function isHeader(cells) {
 }
 
 function startsWithNumbers(cells) {
-    return isNumber(cells[0]) && isNumber(cells[1]);
+    const first = cells.findIndex(Boolean);
+
+    return isNumber(cells[first]) && isNumber(cells[first + 1]);
 }
 
 // The parser leaves the quotes on a cell that has a space before them.
@@ -72,6 +77,12 @@ function parseRows(text) {
     return rows;
 }
 
+/** A spreadsheet's table need not start in its first column. */
+function dropMargin(rows) {
+    while (rows.length > 0 && rows.every(({ cells }) => cells[0] === ''))
+        for (const { cells } of rows) cells.shift();
+}
+
 function isComment([first]) {
     return first.startsWith('//') || /^#(?!\d)/.test(first);
 }
@@ -81,12 +92,19 @@ function isComment([first]) {
  * text of the header and all above it. Gives null for text that is no table of positions.
  */
 export function readTable(text) {
+    requireWithinLimit(
+        text.match(LINE_WITH_POSITION)?.length,
+        'The file holds',
+    );
+
     const rows = parseRows(text.replace(/\r\n?/g, '\n'));
     const start = rows.findIndex(
         ({ cells }) => isHeader(cells) || startsWithNumbers(cells),
     );
 
     if (start < 0) return null;
+
+    dropMargin(rows.slice(start));
 
     const { cells: firstCells } = rows[start];
     const columns = isHeader(firstCells) ? firstCells.map(columnName) : null;

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import { hazardSchema } from '../../functions/shared/hazard.js';
 import { fingerprintOf } from '../facts.js';
+import { isBlank } from './cells.js';
 
-export const SHEET_FIELDS = Object.keys(hazardSchema.shape);
+const SHEET_FIELDS = Object.keys(hazardSchema.shape);
 
 const FORMULA = /^\s*[=+\-@]|^[\t\r\n]/;
 // A spreadsheet would turn ids such as 007, 1e5 or 3-4 into numbers and dates.
@@ -25,7 +26,10 @@ export const SHEET_HEADER = `\uFEFF${toLine([...SHEET_FIELDS, 'remove', 'fingerp
 export function toSheetLine(hazard) {
     const shown = {
         ...hazard,
-        id: SAFE_ID.test(hazard.id) ? hazard.id : `'${hazard.id}`,
+        id:
+            SAFE_ID.test(hazard.id) && !isBlank(hazard.id)
+                ? hazard.id
+                : `'${hazard.id}`,
     };
 
     return toLine([

@@ -1,21 +1,19 @@
 import { parse } from 'node:path';
 
 const YEAR = String.raw`20\d\d`;
-const MONTH = '(?:0?[1-9]|1[0-2])';
-const DAY = String.raw`(?:[12]\d|3[01]|0?[1-9])`;
+const MONTH = '(?:0[1-9]|1[0-2])';
+const DAY = String.raw`(?:0[1-9]|[12]\d|3[01])`;
 const MONTH_NAME = String.raw`(?<!\p{L})(?:jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|apr(?:il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(?:ust)?|sep(?:t|tember)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?)`;
 const TIME = String.raw`[t-]?[0-2]\d(?:-?[0-5]\d){1,2}z?`;
-const DATE = new RegExp(
-    String.raw`(?<!\d)(?:${[
-        `${YEAR}-?${MONTH}-?${DAY}(?:${TIME})?`,
-        `${DAY}-?${MONTH}-?${YEAR}(?:${TIME})?`,
-        `${MONTH}-${DAY}-${YEAR}`,
-        String.raw`[0-3]\d-[01]\d-\d\d`,
-        `(?:${DAY}-?)?${MONTH_NAME}-?${YEAR}`,
-        `(?:(?:0[1-9]|1[0-2])-)?${YEAR}(?:-?${MONTH})?`,
-    ].join('|')})(?!\d)`,
-    'gu',
-);
+// Fullest first, so that a number beside a date is not taken for part of it.
+const DATES = [
+    `${DAY}-${MONTH}-${YEAR}${TIME}`,
+    `${YEAR}-?${MONTH}-?${DAY}(?:${TIME})?`,
+    `(?:${DAY}-?${MONTH}|${MONTH}-${DAY})-?${YEAR}(?:${TIME})?`,
+    String.raw`\d\d-?${MONTH}-?\d\d`,
+    `(?:${DAY}-?)?${MONTH_NAME}-?${YEAR}`,
+    `${YEAR}-?${MONTH}|(?:${MONTH}-)?${YEAR}`,
+].map((date) => new RegExp(String.raw`(?<!\d)(?:${date})(?!\d)`, 'u'));
 
 export function toListName(text) {
     const words = text
@@ -29,6 +27,7 @@ export function toListName(text) {
 /** Editions of one list differ by a date, a version or a browser's "(1)". Other numbers, such as a limit, tell lists apart. */
 export function listNameOf(path) {
     const name = toListName(parse(path).name.replace(/\(\d\d?\)$/, ''));
+    const undated = DATES.reduce((rest, date) => rest.replace(date, '-'), name);
 
-    return toListName(name.replace(DATE, '-').replace(/-v\d(?=-|$)/, ''));
+    return toListName(undated.replace(/-v\d(?=-|$)/, ''));
 }
