@@ -5,11 +5,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectCountryPack } from '../../lib/store/packs/packs-slice.js';
-import { updatePack } from '../../lib/store/packs/packs-thunks.js';
 import { Badge } from '../design-system/badge.js';
-import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { InlineNote } from '../design-system/field.js';
 import { ProgressBar } from '../design-system/progress-bar.js';
@@ -20,6 +18,10 @@ import {
     COUNTRIES_WITH_OWN_LAW,
     LegalNotice,
 } from '../hazards/legal-notice.js';
+import { PackActions } from './pack-actions.js';
+
+// Lines the columns up from card to card, and still lets large text wrap.
+const FACT_COLUMN = 'min-w-[27%]';
 
 const STATE_LOOKS = {
     downloading: { glyph: CloudDownload, tone: 'info' },
@@ -31,7 +33,6 @@ const STATE_LOOKS = {
 
 export function CountryCard({ country, nowMs }) {
     const { t } = useTranslation('database');
-    const dispatch = useDispatch();
     const formats = useFormats();
     const pack = useSelector(
         (state) => selectCountryPack(state, country, nowMs),
@@ -65,16 +66,19 @@ export function CountryCard({ country, nowMs }) {
             {isInstalled && (
                 <View className="flex-row flex-wrap justify-between gap-3 rounded-row bg-inset p-3">
                     <Fact
+                        className={FACT_COLUMN}
                         label={t('version')}
                         testID={`${testID}-version`}
                         value={pack.version}
                     />
                     <Fact
+                        className={FACT_COLUMN}
                         label={t('hazards')}
                         testID={`${testID}-count`}
                         value={formats.number(pack.hazardCount)}
                     />
                     <Fact
+                        className={FACT_COLUMN}
                         label={t('size')}
                         value={formats.bytes(pack.sizeBytes)}
                     />
@@ -95,18 +99,7 @@ export function CountryCard({ country, nowMs }) {
                     testID={`${testID}-error`}
                 />
             )}
-            <Button
-                aria-label={`${t('update')}: ${name}`}
-                isBusy={pack.state === 'downloading'}
-                label={t('update')}
-                onPress={() => dispatch(updatePack(country))}
-                testID={`${testID}-update-button`}
-                variant={
-                    ['failed', 'stale'].includes(pack.state)
-                        ? 'primary'
-                        : 'secondary'
-                }
-            />
+            <PackActions name={name} pack={pack} testID={testID} />
         </Card>
     );
 }

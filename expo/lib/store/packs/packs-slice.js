@@ -118,10 +118,6 @@ export function selectHasPack({ packs }, country) {
     return country in packs.installed;
 }
 
-export function selectInstalledPacks({ packs }) {
-    return packs.installed;
-}
-
 /** The next country to download unasked, or null: one at a time, and each only after its pause. */
 export function selectCountryToRefresh({ packs }, nowMs) {
     if (Object.keys(packs.progress).length > 0) return null;
