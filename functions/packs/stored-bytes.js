@@ -5,7 +5,7 @@ import { OvertakenError } from './overtaken.js';
 const PART_BYTES = 900_000;
 
 export function gzipJson(value) {
-    return gzipSync(JSON.stringify(value), { level: 9 });
+    return gzipSync(JSON.stringify(value));
 }
 
 /** Stores a value of any size, gzipped, in the `parts` under a document. */

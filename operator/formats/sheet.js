@@ -5,7 +5,8 @@ import { isBlank, toBoolean, toNumber, toPosition } from './cells.js';
 import { quote, skip } from './entries.js';
 import { columnName, toRecord } from './table.js';
 
-const ZONELESS_TIME = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:[\d.]+)?)?$/;
+const YEAR_FIRST_TIME =
+    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:[\d.]+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/;
 
 function toWords(cell) {
     return cell
@@ -35,12 +36,12 @@ function toPoint(cell) {
 }
 
 function toTimeOrNull(cell) {
-    const [, day, minute = '00:00', second = ':00'] =
-        ZONELESS_TIME.exec(cell) ?? [];
+    const [, day, minute = '00:00', second = ':00', zoneHours, zoneMinutes] =
+        YEAR_FIRST_TIME.exec(cell) ?? [];
+    const zone = zoneHours ? `${zoneHours}:${zoneMinutes}` : 'Z';
 
     return (
-        isoTimeSchema.safeParse(day ? `${day}T${minute}${second}Z` : cell)
-            .data ?? null
+        isoTimeSchema.safeParse(`${day}T${minute}${second}${zone}`).data ?? null
     );
 }
 
@@ -62,6 +63,7 @@ const READERS = {
     speedLimit: (cell, field) =>
         toNumber(cell.replace(/\s*km\/h$/i, ''), field),
     type: (cell) => cell.toLowerCase().replace(/[\s-]+/g, '_'),
+    updatedAt: toTimeOrNull,
 };
 
 /** Whether a table has the Hazard fields as headers, and not just a `type` in somebody else's words. */

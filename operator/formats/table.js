@@ -83,8 +83,9 @@ function dropMargin(rows) {
         for (const { cells } of rows) cells.shift();
 }
 
+// A spreadsheet's errors, such as #REF!, are broken rows and no comments.
 function isComment([first]) {
-    return first.startsWith('//') || /^#(?!\d)/.test(first);
+    return /^(\/\/|#(?!\d|[\p{Lu}/0]+[!?]?$))/u.test(first);
 }
 
 /**

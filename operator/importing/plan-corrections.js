@@ -10,9 +10,11 @@ export async function planCorrections(
     const edits = hazards
         .map((row) => {
             const { fingerprint, isRemoved } = marks.get(row.id);
-            const facts = fingerprint
-                ? factsEditedSince(fingerprint, row)
-                : FACTS;
+            // Into an empty country, an export is restored whole.
+            const facts =
+                fingerprint && storedCount > 0
+                    ? factsEditedSince(fingerprint, row)
+                    : FACTS;
 
             return {
                 fields: intersection(facts.flat(), givenFields),

@@ -78,3 +78,16 @@ test('a list is imported and served, corrected in an export, and the corrections
         /RU: published as version 5/,
     );
 });
+
+test('an export restores a country that is empty', async (context) => {
+    const source = await openCameraDesk(context);
+    const target = await openCameraDesk(context);
+    const { run } = createOperator({ GCLOUD_PROJECT: source.projectId });
+
+    await source.importText(speedcamList([1, 2, 3]));
+    await target.importText((await run('export', '--country RU')).stdout);
+    await Promise.all([source.publish(), target.publish()]);
+
+    assert.equal((await target.getPack()).hazardCount, 3);
+    assert.deepEqual(await target.getPack(), await source.getPack());
+});

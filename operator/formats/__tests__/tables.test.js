@@ -51,10 +51,20 @@ test('a file that cannot be read as a whole is refused with the cause', () => {
     );
 });
 
+test('comments pass in silence, but a spreadsheet error is reported', () => {
+    assert.deepEqual(
+        readSample('10.1,51.1,A\n# North\n// East\n#REF!,51.2,B', 'lat'),
+        {
+            rows: [[51.1]],
+            skipped: ['line 4: longitude "#REF!" is not a number'],
+        },
+    );
+});
+
 test('a sheet takes cells as staff type them, and names those it cannot', () => {
     const text = `id;type;lat;lon;lanes;bothDirections;speedLimit;expiresAt
 a;Red light;51,1;10,1;1-3;WAHR;50 km/h;2027-03-31
-b;other;51,2;10,2;1, 2;ЛОЖЬ;0;
+b;other;51,2;10,2;1, 2;ЛОЖЬ;0;2027-03-31 18:00+0300
 c;other;51,3;10,3;01. Feb;;;
 d;other;51,4;10,4;;;;01/02/2027`;
     const { rows, skipped } = readSample(
@@ -64,7 +74,7 @@ d;other;51,4;10,4;;;;01/02/2027`;
 
     assert.deepEqual(rows, [
         ['red_light', [1, 2, 3], true, 50, '2027-03-31T00:00:00Z'],
-        ['other', [1, 2], false, null, null],
+        ['other', [1, 2], false, null, '2027-03-31T18:00:00+03:00'],
     ]);
     assert.match(
         skipped.join('\n'),
