@@ -69,5 +69,6 @@ export const account = {
         action: 'Konto erstellen',
         passwordError: 'Verwenden Sie mindestens {{min}} Zeichen.',
     },
+    signedIn: 'Angemeldet',
     slow: 'Das dauert länger als üblich. Die Warnungen laufen weiter.',
 };

@@ -66,5 +66,6 @@ export const account = {
         action: 'Create account',
         passwordError: 'Use at least {{min}} characters.',
     },
+    signedIn: 'Signed in',
     slow: 'This is taking longer than usual. Warnings go on meanwhile.',
 };

@@ -66,5 +66,6 @@ export const account = {
         action: 'Luo tili',
         passwordError: 'Käytä vähintään {{min}} merkkiä.',
     },
+    signedIn: 'Kirjautunut',
     slow: 'Tämä kestää tavallista kauemmin. Varoitukset toimivat sillä välin.',
 };
