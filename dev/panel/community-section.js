@@ -16,16 +16,21 @@ function chooseNewPassword({ link, to }) {
 }
 
 function Inbox({ server }) {
+    const [round, setRound] = useState(0);
     const [{ codes, resets }, setInbox] = useState({ codes: [], resets: [] });
 
+    // The next check waits for the last, since the emulator starts a process for each request in flight.
     useEffect(() => {
-        const timer = setInterval(
-            () => fetchInbox(server).then(setInbox, noop),
+        const timer = setTimeout(
+            () =>
+                fetchInbox(server)
+                    .then(setInbox, noop)
+                    .then(() => setRound(round + 1)),
             CHECK_EVERY_MS,
         );
 
-        return () => clearInterval(timer);
-    }, [server]);
+        return () => clearTimeout(timer);
+    }, [round, server]);
 
     if (codes.length + resets.length === 0)
         return (

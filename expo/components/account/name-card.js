@@ -11,8 +11,9 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { rename } from '../../lib/store/community/account-thunks.js';
 import { IconButton } from '../design-system/button.js';
-import { Card } from '../design-system/card.js';
+import { Card, Divider } from '../design-system/card.js';
 import { IconTile } from '../design-system/icon.js';
+import { Fact } from '../design-system/stat.js';
 import { Text } from '../design-system/text.js';
 import { AccountForm } from './account-form.js';
 
@@ -27,21 +28,12 @@ export function NameCard({ session: { address, profile } }) {
     }
 
     return (
-        <Card className="gap-4 p-4">
+        <Card className="gap-3 p-4">
             <View className="flex-row items-center gap-3">
                 <IconTile glyph={UserRound} size={48} />
-                <View className="flex-1">
-                    <Text testID="account-name" variant="header">
-                        {profile?.displayName ?? t('signedIn')}
-                    </Text>
-                    <Text
-                        testID="account-signed-in-as"
-                        tone="muted"
-                        variant="detail"
-                    >
-                        {address}
-                    </Text>
-                </View>
+                <Text className="flex-1" testID="account-name" variant="header">
+                    {profile?.displayName ?? t('signedIn')}
+                </Text>
                 <IconButton
                     glyph={isRenaming ? X : Pencil}
                     label={t(isRenaming ? 'common:cancel' : 'name.change')}
@@ -64,6 +56,13 @@ export function NameCard({ session: { address, profile } }) {
                     onSubmit={save}
                 />
             )}
+            <Divider />
+            <Fact
+                label={t('signedInAs')}
+                testID="account-signed-in-as"
+                value={address}
+                variant="body"
+            />
         </Card>
     );
 }

@@ -1,10 +1,10 @@
-import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Earth from 'lucide-react-native/icons/earth';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import Map from 'lucide-react-native/icons/map';
 import Moon from 'lucide-react-native/icons/moon';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,7 @@ export function BatterySection() {
                     variant="secondary"
                 />
             </View>
-            {pointRows(t, 'battery', { charge: BatteryCharging, rest: Moon })}
+            {pointRows(t, 'battery', { charge: PlugZap, rest: Moon })}
         </Section>
     );
 }

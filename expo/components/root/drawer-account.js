@@ -5,31 +5,16 @@ import { useSelector } from 'react-redux';
 import { selectSession } from '../../lib/store/community/account-slice.js';
 import { Row } from '../design-system/row.js';
 
-function describeSession(t, session) {
-    if (!session)
-        return {
-            detail: t('drawer.signedOut'),
-            glyph: LogIn,
-            title: t('signIn.action'),
-        };
-
-    const { profile } = session;
-
-    return {
-        detail: profile && t('drawer.points', { count: profile.rating }),
-        glyph: UserRound,
-        title: profile?.displayName ?? t('common:screens.Account'),
-    };
-}
-
 export function DrawerAccount({ onPress }) {
     const { t } = useTranslation('account');
+    const session = useSelector(selectSession);
+    const look = session
+        ? {
+              detail: session.profile?.displayName,
+              glyph: UserRound,
+              title: t('common:screens.Account'),
+          }
+        : { detail: t('drawerHint'), glyph: LogIn, title: t('signIn.action') };
 
-    return (
-        <Row
-            onPress={onPress}
-            testID="drawer-account"
-            {...describeSession(t, useSelector(selectSession))}
-        />
-    );
+    return <Row onPress={onPress} testID="drawer-account" {...look} />;
 }

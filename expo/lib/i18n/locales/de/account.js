@@ -35,11 +35,7 @@ export const account = {
         done: 'Ihr Konto wurde gelöscht.',
         title: 'Ihr Konto löschen?',
     },
-    drawer: {
-        points_one: '{{count}} Punkt',
-        points_other: '{{count}} Punkte',
-        signedOut: 'Zum Melden und Abstimmen',
-    },
+    drawerHint: 'Zum Melden und Abstimmen',
     intro: {
         body: 'Mit einem Konto melden Sie Polizeikontrollen und mobile Blitzer. Warnungen gibt es auch ohne.',
         title: 'Warnen Sie andere',
@@ -70,5 +66,6 @@ export const account = {
         passwordError: 'Verwenden Sie mindestens {{min}} Zeichen.',
     },
     signedIn: 'Angemeldet',
+    signedInAs: 'Angemeldet als',
     slow: 'Das dauert länger als üblich. Die Warnungen laufen weiter.',
 };

@@ -35,11 +35,7 @@ export const account = {
         done: 'Your account is deleted.',
         title: 'Delete your account?',
     },
-    drawer: {
-        points_one: '{{count}} point',
-        points_other: '{{count}} points',
-        signedOut: 'To report and vote',
-    },
+    drawerHint: 'To report and vote',
     intro: {
         body: 'Sign in to report police posts and mobile cameras. Warnings work without an account.',
         title: 'Warn other drivers',
@@ -67,5 +63,6 @@ export const account = {
         passwordError: 'Use at least {{min}} characters.',
     },
     signedIn: 'Signed in',
+    signedInAs: 'Signed in as',
     slow: 'This is taking longer than usual. Warnings go on meanwhile.',
 };

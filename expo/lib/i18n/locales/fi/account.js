@@ -35,11 +35,7 @@ export const account = {
         done: 'Tilisi on poistettu.',
         title: 'Poistetaanko tilisi?',
     },
-    drawer: {
-        points_one: '{{count}} piste',
-        points_other: '{{count}} pistettä',
-        signedOut: 'Ilmoita ja äänestä',
-    },
+    drawerHint: 'Ilmoita ja äänestä',
     intro: {
         body: 'Kirjautuneena voit ilmoittaa poliisipartioista ja siirrettävistä kameroista. Varoitukset toimivat ilman tiliä.',
         title: 'Varoita muita',
@@ -67,5 +63,6 @@ export const account = {
         passwordError: 'Käytä vähintään {{min}} merkkiä.',
     },
     signedIn: 'Kirjautunut',
+    signedInAs: 'Kirjautunut tunnuksella',
     slow: 'Tämä kestää tavallista kauemmin. Varoitukset toimivat sillä välin.',
 };

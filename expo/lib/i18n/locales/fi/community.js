@@ -71,7 +71,7 @@ export const community = {
             body: 'Ilmoita poliisipartiosta tai siirrettävästä kamerasta ja nouse kärkeen.',
             title: 'Ei vielä pisteitä',
         },
-        failed: 'Tulostaulu ei latautunut',
+        failed: 'Pistetilasto ei latautunut',
         label: 'Yhteisö',
         period: 'Ajanjakso',
         periods: { 'all-time': 'Kaikki ajat', weekly: 'Tämä viikko' },
