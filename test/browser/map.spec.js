@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { sumBy } from 'es-toolkit';
 import { buildSampleDrives } from '../../dev/samples/sample-drives.js';
@@ -8,6 +7,7 @@ import { createCar } from '../../dev/simulator/scripted-car.js';
 import { metresBetween } from '../../functions/shared/geometry.js';
 import { test } from './app-driver.js';
 import { mapCamera, renderedFeatures, screenPoint } from './map-driver.js';
+import { auditScreen } from './screen-audit.js';
 
 const MAP = 'hazard-map';
 const [camera] = buildSampleDrives('RU').city.hazards;
@@ -35,14 +35,6 @@ async function tap(page, place) {
     const { x, y } = await screenPoint(page, MAP, place);
 
     await page.mouse.click(x, y);
-}
-
-async function seriousViolations(page) {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-
-    return violations.filter(({ impact }) =>
-        ['critical', 'serious'].includes(impact),
-    );
 }
 
 test('check 6: an object saved by a long press is drawn, survives a restart, warns, and can be deleted', async ({
@@ -82,6 +74,7 @@ test('check 6: an object saved by a long press is drawn, survives a restart, war
 
     await tap(page, marker);
     await expect(app.byId('hazard-note')).toHaveText('<b>Elk</b> at dusk');
+    expect(await auditScreen(page)).toEqual([]);
     await app.byId('hazard-delete-button').click();
     await app.byId('confirm-yes-button').click();
     await expect.poll(() => ownMarkers(page)).toEqual([]);
@@ -121,7 +114,7 @@ test('typing is locked while the car moves, and the draft is kept to be saved an
     await app.byId('object-limit').fill('999');
     await app.byId('object-save-button').click();
     await expect(app.byId('object-limit-error')).toContainText('from 5 to 200');
-    expect(await seriousViolations(page)).toEqual([]);
+    expect(await auditScreen(page)).toEqual([]);
 
     await app.byId('object-limit').fill('');
     await app.byId('object-save-button').click();
@@ -148,7 +141,7 @@ test('from afar the map counts every hazard by the chosen types, and the follow 
 
     await app.start();
     await openMap(app);
-    expect(await seriousViolations(page)).toEqual([]);
+    expect(await auditScreen(page)).toEqual([]);
 
     await app.byId(MAP).locator('canvas').press('ArrowLeft');
     await expect(follow).toHaveAccessibleName('Follow my position');
@@ -159,6 +152,9 @@ test('from afar the map counts every hazard by the chosen types, and the follow 
     await expect
         .poll(total)
         .toBe(samples.filter(({ type }) => type === 'fixed_speed').length);
+
+    await tap(page, (await drawn(page, 'hazard-counts'))[0]);
+    await expect.poll(async () => (await mapCamera(page, MAP)).zoom).toBe(6);
 
     const car = southboundCar();
 

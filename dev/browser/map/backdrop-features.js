@@ -36,6 +36,11 @@ function unwrap(ring) {
         : ring;
 }
 
+// The data lists the Caspian before the shore of Eurasia, where GeoJSON expects holes last.
+function shoreFirst(rings) {
+    return [...rings].sort((a, b) => b.length - a.length);
+}
+
 function areas(kind) {
     return feature(world, world.objects[kind])
         .features.filter(({ geometry }) => geometry)
@@ -44,7 +49,10 @@ function areas(kind) {
         )
         .filter(([shore = []]) => shore.some(([, lat]) => lat > ANTARCTIC_LAT))
         .map((rings) => ({
-            geometry: { coordinates: rings.map(unwrap), type: 'Polygon' },
+            geometry: {
+                coordinates: shoreFirst(rings).map(unwrap),
+                type: 'Polygon',
+            },
             properties: { kind },
             type: 'Feature',
         }));
