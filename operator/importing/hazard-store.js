@@ -5,8 +5,9 @@ import { readStoredHazard } from '../../functions/packs/stored-hazards.js';
 const ROUND_SIZE = 2000;
 
 function restored({ after, before }, stored) {
+    if (!before) return undefined;
     if (!after) return stored ?? before;
-    if (!before || !stored) return undefined;
+    if (!stored) return undefined;
 
     return {
         ...stored,

@@ -59,7 +59,12 @@ async function carryOut({ changes, record }, { hazards, name, records, turn }) {
     let { lists } = turn.state;
 
     if (changes.length > 0) {
-        await turn.save({ journalId: await records.add(changes) });
+        // Undoing an addition takes only its id.
+        const journal = changes.map((change) =>
+            change.before ? change : { id: change.id },
+        );
+
+        await turn.save({ journalId: await records.add(journal) });
         await hazards.write(changes);
     }
 

@@ -1,4 +1,4 @@
-import { difference, pick } from 'es-toolkit';
+import { difference, intersection, pick } from 'es-toolkit';
 import { factsThatDiffer } from '../facts.js';
 
 export function asNew(hazard, nowIso) {
@@ -18,15 +18,23 @@ export function withFields(stored, row, fields, nowIso) {
 
 /**
  * What to store, given what a list `said` last time, what it `says` now and what is `stored`; any may be
- * missing. Wherever the stored hazard departs from what the list said, the staff have spoken, and they win.
+ * missing. Wherever the stored hazard departs from what its lists said, the staff have spoken, and they win.
  */
-export function mergeHazard({ said, says, stored }, nowIso) {
+export function mergeHazard(
+    { said, saidElsewhere = said, says, stored },
+    nowIso,
+) {
     if (!stored)
         return said
             ? { isKept: Boolean(says) }
             : { hazard: asNew(says, nowIso) };
 
-    const corrected = factsThatDiffer(said ?? stored, stored);
+    const corrected = said
+        ? intersection(
+              factsThatDiffer(said, stored),
+              factsThatDiffer(saidElsewhere, stored),
+          )
+        : [];
 
     if (!says)
         return corrected.length > 0 ? { hazard: stored, isKept: true } : {};

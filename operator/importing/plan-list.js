@@ -2,81 +2,80 @@ import { factsThatDiffer } from '../facts.js';
 import { identifyRows } from './identify-rows.js';
 import { mergeHazard, withFields } from './merge-hazard.js';
 
+/**
+ * What is remembered of a list: its `rows`, those it has `dropped` that the staff had corrected or deleted,
+ * and the `borrowedIds` of rows whose hazards it has no right to remove.
+ */
 const NO_RECORD = { borrowedIds: [], dropped: [], rows: [] };
 
-function allSaidIn(records) {
-    return new Map(
-        records
-            .flatMap(({ dropped, rows }) => dropped.concat(rows))
-            .map((row) => [row.id, row]),
-    );
+function byId(rows) {
+    return new Map(rows.map((row) => [row.id, row]));
 }
 
-/**
- * The changes that a list's new edition makes, and the `record` to compare its next edition with. A record
- * has the list's `rows`, those it has `dropped` that the staff had corrected or deleted, and the `borrowedIds`
- * of hazards that the staff had made before any list named them.
- */
+function saidIn({ dropped, rows }) {
+    return dropped.concat(rows);
+}
+
+function heldIn({ borrowedIds, rows }) {
+    const borrowed = new Set(borrowedIds);
+
+    return rows.filter(({ id }) => !borrowed.has(id));
+}
+
+/** The changes that a list's new edition makes, and the `record` to compare its next edition with. */
 export async function planList(list, { name, nowIso, readHazards, records }) {
     const last = records.get(name) ?? NO_RECORD;
     const otherRecords = [...records.values()].filter(
         (record) => record !== last,
     );
-    const own = allSaidIn([last]);
-    const others = allSaidIn(otherRecords);
-    const heldByOthers = new Set(
-        otherRecords
-            .flatMap(({ rows }) => rows.map(({ id }) => id))
-            .concat(last.borrowedIds),
-    );
+    const own = byId(saidIn(last));
+    const others = byId(otherRecords.flatMap(saidIn));
+    const heldByOthers = byId(otherRecords.flatMap(heldIn));
     const rows = identifyRows(list, { name, others, own });
-    const ids = [...rows.values()]
-        .filter(
-            (row) =>
-                !own.has(row.id) ||
-                factsThatDiffer(own.get(row.id), row).length > 0,
-        )
-        .concat(
-            last.rows.filter(
-                ({ id }) => !rows.has(id) && !heldByOthers.has(id),
-            ),
-        )
+    const isGone = ({ id }) => !rows.has(id);
+    const isRevised = (row) =>
+        !own.has(row.id) || factsThatDiffer(own.get(row.id), row).length > 0;
+    const record = {
+        borrowedIds: last.borrowedIds.filter((id) => rows.has(id)),
+        dropped: last.dropped.filter(isGone),
+        rows: [...rows.values()],
+    };
+    const ids = record.rows
+        .filter(isRevised)
+        .concat(heldIn(last).filter(isGone))
         .map(({ id }) => id);
     const storedById = await readHazards(ids);
-    const dropped = last.dropped.filter(({ id }) => !rows.has(id));
-    const borrowedIds = [...last.borrowedIds];
     const changes = [];
     let kept = 0;
 
     for (const id of ids) {
         const said = own.get(id) ?? others.get(id);
-        const says = rows.get(id);
+        const saidElsewhere = heldByOthers.get(id);
+        const says = rows.get(id) ?? saidElsewhere;
         const stored = storedById.get(id);
         // A sheet that names somebody else's hazard is the staff correcting it.
-        const { hazard, isKept } =
-            list.givenFields && stored && !own.has(id)
-                ? { hazard: withFields(stored, says, list.givenFields, nowIso) }
-                : mergeHazard({ said, says, stored }, nowIso);
+        const isCorrection = list.givenFields && stored && !own.has(id);
+        const { hazard, isKept } = isCorrection
+            ? { hazard: withFields(stored, says, list.givenFields, nowIso) }
+            : mergeHazard({ said, saidElsewhere, says, stored }, nowIso);
 
         if (hazard !== stored)
             changes.push({ after: hazard, before: stored, id });
-        else if (!says) dropped.push(said);
+        else if (!says) record.dropped.push(said);
 
-        if (stored && !said) borrowedIds.push(id);
+        if (isCorrection || (stored && !said)) record.borrowedIds.push(id);
         if (isKept) kept += 1;
     }
 
     const isSameEdition =
         ids.length === 0 &&
         rows.size === last.rows.length &&
-        dropped.length === last.dropped.length;
+        !last.rows.some(isGone);
 
     return {
         changes,
         notes: { kept, list: name },
-        record: isSameEdition
-            ? null
-            : { borrowedIds, dropped, rows: [...rows.values()] },
+        record: isSameEdition ? null : record,
         sizeBefore: last.rows.length,
     };
 }

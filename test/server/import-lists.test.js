@@ -62,6 +62,22 @@ test('a hazard in two lists is stored once, and stays until both drop it', async
     );
 });
 
+test('what another list says of a shared hazard is not taken for a correction', async (context) => {
+    const { importText, published } = await openCameraDesk(context);
+    const withLimit = (limit) => speedcamList([1, { limit, n: 2 }]);
+    const copy = { name: 'copy', ...CONFIRMED };
+
+    await importText(withLimit(60));
+    await importText(withLimit(70), copy);
+    await importText(withLimit(80));
+    assert.deepEqual(await published(), { 1: 60, 2: 80 });
+
+    await importText(withLimit(90), copy);
+    await importText(speedcamList([1]), copy);
+    assert.deepEqual(await published(), { 1: 60, 2: 80 });
+    assert.deepEqual(await importText(speedcamList([1]), CONFIRMED), [0, 0, 1]);
+});
+
 test('corrections and deletions in Firestore outlast every later edition', async (context) => {
     const { camera, importText, published } = await openCameraDesk(context);
     const revised = speedcamList(
