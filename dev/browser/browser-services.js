@@ -62,7 +62,7 @@ export function createBrowserServices(device, server) {
         MapView: BrowserMapView,
         push: createLocalPush(),
         randomId: randomUUID,
-        recorder: createBrowserRecorder({ clock, device }),
+        recorder: createBrowserRecorder({ clock }),
         // The sheet's own input throws on blur in a browser.
         SheetTextInput: TextInput,
         speech: createBrowserSpeech(clock),

@@ -30,6 +30,15 @@ export function beginDrive(nowMs) {
     };
 }
 
+// What was announced is remembered, so that it is not announced again when the signal returns.
+function withoutSignal(state, signal) {
+    return {
+        ...state,
+        signal,
+        warnings: { ...NO_WARNINGS, approaches: state.warnings.approaches },
+    };
+}
+
 /** A step that changes the trip log alone. */
 export function withLog(state, { log, records }) {
     return {
@@ -44,6 +53,15 @@ export function restartDrive(state, nowMs) {
     return withLog(beginDrive(nowMs), closeLog(state.log));
 }
 
+/** GPS stops or resumes with a permission, and the drive goes on across the gap. */
+export function pauseDrive(state, nowMs) {
+    return {
+        announcements: [],
+        records: [],
+        state: { ...withoutSignal(state, 'searching'), sinceMs: nowMs },
+    };
+}
+
 /** Once the phone's clock is set back, every new fix would look out of order, so the drive starts afresh. */
 export function stepClock(state, nowMs) {
     if (
@@ -56,10 +74,10 @@ export function stepClock(state, nowMs) {
 
     return {
         ...step,
-        state: {
-            ...step.state,
-            warnings: { ...NO_WARNINGS, approaches: state.warnings.approaches },
-        },
+        state: withoutSignal(
+            { ...step.state, warnings: state.warnings },
+            'searching',
+        ),
     };
 }
 
@@ -70,7 +88,7 @@ export function stepSilence(state, nowMs, settings) {
 
     if (
         state.signal === 'lost' ||
-        nowMs - (position?.t ?? state.sinceMs) <= SIGNAL_LOST_MS
+        nowMs - Math.max(position?.t ?? 0, state.sinceMs) <= SIGNAL_LOST_MS
     )
         return step;
 
@@ -84,21 +102,19 @@ export function stepSilence(state, nowMs, settings) {
         announcements: isWorthSaying ? [{ stage: 'no_gps', t: nowMs }] : [],
         records: step.records,
         state: {
-            ...step.state,
-            signal: 'lost',
+            ...withoutSignal(step.state, 'lost'),
             signalRemarkAt: isWorthSaying ? nowMs : state.signalRemarkAt,
-            warnings: { ...NO_WARNINGS, approaches: state.warnings.approaches },
         },
     };
 }
 
 // A tunnel and a phone that froze the app both look like silence. Only the second ends as the app is reopened.
-function wasHalted({ newestFixAt, position: previous }, position, reopenedAt) {
+function wasHalted({ sinceMs, track }, position, reopenedAt) {
     return (
         position.link === 'gap' &&
-        reopenedAt - newestFixAt >= HALTED_AFTER_MS &&
+        reopenedAt - Math.max(sinceMs, track.newestFixAt) >= HALTED_AFTER_MS &&
         Math.abs(position.t - reopenedAt) <= WAKES_WITHIN_MS &&
-        metresBetween(previous, position) >= PARKED_WITHIN_M
+        metresBetween(track.position, position) >= PARKED_WITHIN_M
     );
 }
 
@@ -118,7 +134,7 @@ export function stepDrive(
             settings,
         );
 
-    const isHalt = wasHalted(state.track, position, reopenedAt);
+    const isHalt = wasHalted(state, position, reopenedAt);
     const previous = believed[0].link === 'jump' ? null : state.track.position;
     const input = {
         hazards: withoutSilenced(hazards, silences, position),

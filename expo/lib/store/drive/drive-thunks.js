@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import {
+    pauseDrive,
     restartDrive,
     stepClock,
     stepSilence,
@@ -17,15 +18,19 @@ const SWITCH_OFF_STANDING_MS = 2 * HOUR_MS;
 export function syncGps() {
     return (dispatch, getState, { clock, gpsTurns, i18n, location, voice }) => {
         const shouldWatch = selectShouldWatch(getState());
-        const { engine, gps } = getState().drive;
+        const { engine, gps, isSwitchedOn } = getState().drive;
 
         if (getState().status.phase === 'starting') return null;
 
         if (shouldWatch === (gps === 'off')) {
             dispatch(driveChanged({ gps: shouldWatch ? 'on' : 'off' }));
-            // "While using" only pauses the drive: its trip goes on, with a gap.
-            if (!getState().drive.isSwitchedOn || !engine.log.isOpen)
-                dispatch(applyStep(restartDrive(engine, clock.now())));
+            dispatch(
+                applyStep(
+                    (isSwitchedOn && engine.log.isOpen
+                        ? pauseDrive
+                        : restartDrive)(engine, clock.now()),
+                ),
+            );
             if (!shouldWatch) voice.hush();
         }
 

@@ -58,10 +58,7 @@ export function receiveFixes(delivered) {
                 applyStep(
                     stepDrive(drive.engine, fix, {
                         hazards,
-                        // A pause under "While using" is not the phone's doing.
-                        reopenedAt: drive.wasPausedInBackground
-                            ? 0
-                            : drive.reopenedAt,
+                        reopenedAt: drive.reopenedAt,
                         settings,
                         silences,
                     }),
