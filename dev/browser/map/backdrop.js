@@ -9,9 +9,9 @@ import { BrowserSource } from './browser-source.js';
 const COLORS = {
     dark: {
         casing: '#0A1014',
-        land: '#18232A',
+        land: '#1F2C34',
         road: '#4A5C68',
-        street: '#25333C',
+        street: '#2C3B45',
         water: '#0A151D',
     },
     light: {

@@ -124,8 +124,11 @@ export function trackLayers(scheme) {
         // Wider as well as red, for those who cannot tell the colours apart.
         lineLayer('track-speeding-casing', 'speeding', card, 13),
         lineLayer('track-speeding', 'speeding', danger, 9),
-        imageLayer('track-ends', 'image'),
     ];
+}
+
+export function trackEndLayers() {
+    return [imageLayer('track-ends', 'image')];
 }
 
 export function focusLayers(scheme) {

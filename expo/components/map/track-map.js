@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hazardFeature } from '../../lib/map/marker-features.js';
-import { trackBounds, trackFeatures } from '../../lib/map/track-features.js';
+import {
+    trackBounds,
+    trackEnds,
+    trackFeatures,
+} from '../../lib/map/track-features.js';
 import { STREET_ZOOM } from '../../lib/map/zooms.js';
 import { useServices } from '../design-system/use-services.js';
 import {
@@ -10,7 +14,12 @@ import {
     MapUnavailable,
     PlaceSource,
 } from './map-canvas.js';
-import { focusLayers, hazardLayers, trackLayers } from './map-layers.js';
+import {
+    focusLayers,
+    hazardLayers,
+    trackEndLayers,
+    trackLayers,
+} from './map-layers.js';
 
 const NONE = [];
 const MOVE_MS = 400;
@@ -29,6 +38,7 @@ function DrawnTrack({
         () => trackFeatures(points, speedingEvents),
         [points, speedingEvents],
     );
+    const ends = useMemo(() => trackEnds(points), [points]);
     const markers = useMemo(
         () => hazards.map((hazard) => hazardFeature(hazard)),
         [hazards],
@@ -56,6 +66,7 @@ function DrawnTrack({
                 id="hazards"
                 layersFor={hazardLayers}
             />
+            <MapSource features={ends} id="ends" layersFor={trackEndLayers} />
             <PlaceSource id="focus" layersFor={focusLayers} place={focus} />
         </MapCanvas>
     );

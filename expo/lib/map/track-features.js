@@ -54,10 +54,8 @@ function createSpeedingCheck(speedingEvents) {
     };
 }
 
-/** A trip's lines, by `kind`, and its two ends. A jump is not drawn. */
+/** A trip's lines, by `kind`. A jump is not drawn. */
 export function trackFeatures(points, speedingEvents) {
-    if (points.length === 0) return [];
-
     return [
         ...linesOf(
             'gap',
@@ -66,6 +64,11 @@ export function trackFeatures(points, speedingEvents) {
         ),
         ...linesOf('driven', points, (_, { link }) => link === 'step'),
         ...linesOf('speeding', points, createSpeedingCheck(speedingEvents)),
+    ];
+}
+
+export function trackEnds(points) {
+    return [
         pointFeature(points[0], { image: 'track-start' }),
         pointFeature(points.at(-1), { image: 'track-end' }),
     ];

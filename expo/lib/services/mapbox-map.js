@@ -61,7 +61,7 @@ export function MapboxMap({
     function reportCamera({ gestures, properties }) {
         onCameraChange?.({
             ...toPlace(properties.center),
-            isByHand: gestures.isGestureActive,
+            isByHand: Boolean(gestures?.isGestureActive),
             zoom: properties.zoom,
         });
     }
@@ -78,6 +78,8 @@ export function MapboxMap({
             onLongPress={({ geometry }) =>
                 onLongPress?.(toPlace(geometry.coordinates))
             }
+            // The first move can come before the native view has been told to report moves.
+            onMapIdle={({ properties }) => reportCamera({ properties })}
             pitchEnabled={false}
             projection="mercator"
             requestDisallowInterceptTouchEvent

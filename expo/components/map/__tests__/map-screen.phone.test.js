@@ -184,6 +184,21 @@ test('a fix moves the car and redraws nothing else, and nothing at all in the ba
     expect(render).not.toHaveBeenCalled();
 });
 
+test('panning away stops following and swaps the hazards for those in view', async () => {
+    await show(MapScreen, {
+        hazards: [CAMERA, { ...CAMERA, id: 'far', lon: 39 }],
+    });
+    await emit(natives('MapView')[0].props.onCameraChanged, {
+        gestures: { isGestureActive: true },
+        properties: { center: [39, CAMERA.lat], zoom: 15 },
+    });
+
+    expect(featuresOf('hazards')).toMatchObject([
+        { properties: { id: 'far' } },
+    ]);
+    expect(screen.getByLabelText('Follow my position')).toBeOnTheScreen();
+});
+
 test('a style that fails gives way to a plain background until the connection returns', async () => {
     const { phone } = await show(MapScreen, { device: { isOnline: false } });
 
@@ -223,14 +238,13 @@ test('a track has its line, with speeding in red', async () => {
     ));
 
     expect(
-        featuresOf('track').map(
-            ({ properties }) => properties.kind ?? properties.image,
-        ),
-    ).toEqual(['driven', 'speeding', 'track-start', 'track-end']);
+        featuresOf('track').map(({ properties }) => properties.kind),
+    ).toEqual(['driven', 'speeding']);
     expect(
         natives('LineLayer').find(({ props }) => props.id === 'track-speeding')
             .props.reactStyle.lineColor.stylevalue.value,
     ).toBe(processColor(PALETTES.light.danger));
+    expect(featuresOf('ends')).toHaveLength(2);
     expect(featuresOf('focus')).toHaveLength(1);
 });
 
