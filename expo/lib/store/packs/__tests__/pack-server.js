@@ -74,3 +74,18 @@ export async function startPhoneOn(server, { device, services } = {}) {
         update: () => phone.dispatch(updatePack('RU')),
     };
 }
+
+const HAZARDS = scatterHazards(3000);
+const CORRECTED = HAZARDS.with(0, { ...HAZARDS[0], speedLimit: 40 });
+
+export async function phoneOneVersionBehind(options) {
+    const server = createPackServer(HAZARDS);
+    const phone = await startPhoneOn(server, options);
+    const oldChunks = server.replies.pack.hazards;
+
+    await phone.update();
+    server.publish(CORRECTED);
+    server.asked = [];
+
+    return { oldChunks, phone, server };
+}
