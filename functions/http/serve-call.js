@@ -18,7 +18,7 @@ function readInput(request, schema) {
         );
 
     const parsed = schema.safeParse(
-        request.method === 'GET' ? request.query : (request.body ?? {}),
+        request.method === 'GET' ? request.query : request.body || {},
     );
 
     if (!parsed.success)

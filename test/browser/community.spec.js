@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildSampleDrives } from '../../dev/samples/sample-drives.js';
+import { SAMPLE_ORIGINS } from '../../dev/samples/sample-places.js';
 import { reportAsStranger } from '../../dev/samples/sample-report.js';
 import { createCar } from '../../dev/simulator/scripted-car.js';
 import { connectFirebase } from '../../functions/connect-firebase.js';
@@ -11,6 +12,7 @@ import {
     parkUntilReportArrives,
     signUp,
 } from './community-steps.js';
+import { renderedFeatures, screenPoint } from './map-driver.js';
 
 /** The commute's place for a report, with no sample hazard near it. */
 function reportPlace(country) {
@@ -153,6 +155,45 @@ test('“Still there?” shows at the first standstill after a report, and vanis
     await app.driveOn(car.run(20, 60));
     await expect(app.byId('drive-speed')).toHaveText('20');
     await expect(app.byId('still-there')).toBeHidden();
+});
+
+test('a report shows on the map, where a driver signs in and dismisses it once', async ({
+    app,
+    page,
+}) => {
+    const place = { ...movePoint(SAMPLE_ORIGINS.AZ, 270, 200), heading: 0 };
+
+    async function openReport() {
+        await app.goTo('map');
+        await expect
+            .poll(() => renderedFeatures(page, 'hazard-map', 'hazard-markers'))
+            .toContainEqual(
+                expect.objectContaining({
+                    properties: expect.objectContaining({
+                        source: 'community',
+                    }),
+                }),
+            );
+
+        const { x, y } = await screenPoint(page, 'hazard-map', place);
+
+        await page.mouse.click(x, y);
+    }
+
+    await reportAsStranger(emulators(), place);
+    await app.start({ region: 'AZ' });
+    await parkUntilReportArrives(app);
+    await openReport();
+    await app.byId('hazard-sign-in-button').click();
+    await signUp(app);
+    await openReport();
+    await app.byId('hazard-dismiss-button').click();
+
+    await expect(app.byId('hazard-vote-state')).toHaveText(
+        'Your vote is counted.',
+    );
+    await expect(app.byId('hazard-dismiss-count')).toHaveText('1');
+    await expect(app.byId('hazard-confirm-button')).toBeDisabled();
 });
 
 test('in a country whose reports are switched off, Report says so', async ({

@@ -9,11 +9,14 @@ export const community = {
             title: 'Schriften und Symbole',
         },
         hazards: {
-            body: 'Von unserem Team gepflegt und von der Community gemeldet. Kann Daten von © OpenStreetMap-Mitwirkenden enthalten, unter der ODbL.',
+            body: 'Von unserem Team gepflegt und von der Community gemeldet. Kann Daten von ©\u00A0OpenStreetMap-Mitwirkenden enthalten, unter der ODbL.',
             title: 'Blitzer und Gefahren',
         },
         label: 'Über die App',
-        map: { body: '© Mapbox, © OpenStreetMap-Mitwirkende.', title: 'Karte' },
+        map: {
+            body: '©\u00A0Mapbox, ©\u00A0OpenStreetMap-Mitwirkende.',
+            title: 'Karte',
+        },
         privacy: 'Datenschutz',
     },
     errors: {

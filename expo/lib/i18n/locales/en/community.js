@@ -9,11 +9,14 @@ export const community = {
             title: 'Type and icons',
         },
         hazards: {
-            body: 'Kept by our staff and reported by drivers. May include data © OpenStreetMap contributors, under the ODbL.',
+            body: 'Kept by our staff and reported by drivers. May include data ©\u00A0OpenStreetMap contributors, under the ODbL.',
             title: 'Cameras and hazards',
         },
         label: 'About',
-        map: { body: '© Mapbox, © OpenStreetMap contributors.', title: 'Map' },
+        map: {
+            body: '©\u00A0Mapbox, ©\u00A0OpenStreetMap contributors.',
+            title: 'Map',
+        },
         privacy: 'Privacy',
     },
     errors: {

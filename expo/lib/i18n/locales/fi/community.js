@@ -9,11 +9,14 @@ export const community = {
             title: 'Fontit ja kuvakkeet',
         },
         hazards: {
-            body: 'Ylläpitäjiemme kokoamia ja kuljettajien ilmoittamia. Voi sisältää tietoja: © OpenStreetMapin tekijät, ODbL-lisenssi.',
+            body: 'Ylläpitäjiemme kokoamia ja kuljettajien ilmoittamia. Voi sisältää tietoja: ©\u00A0OpenStreetMapin tekijät, ODbL-lisenssi.',
             title: 'Kamerat ja vaarat',
         },
         label: 'Tietoja',
-        map: { body: '© Mapbox, © OpenStreetMapin tekijät.', title: 'Kartta' },
+        map: {
+            body: '©\u00A0Mapbox, ©\u00A0OpenStreetMapin tekijät.',
+            title: 'Kartta',
+        },
         privacy: 'Tietosuoja',
     },
     errors: {

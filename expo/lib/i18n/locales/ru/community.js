@@ -9,11 +9,14 @@ export const community = {
             title: 'Шрифты и значки',
         },
         hazards: {
-            body: 'Их ведут наши модераторы и отмечают водители. Могут включать данные © участники OpenStreetMap, лицензия ODbL.',
+            body: 'Их ведут наши модераторы и отмечают водители. Могут включать данные ©\u00A0участники OpenStreetMap, лицензия ODbL.',
             title: 'Камеры и опасности',
         },
         label: 'О приложении',
-        map: { body: '© Mapbox, © участники OpenStreetMap.', title: 'Карта' },
+        map: {
+            body: '©\u00A0Mapbox, ©\u00A0участники OpenStreetMap.',
+            title: 'Карта',
+        },
         privacy: 'Конфиденциальность',
     },
     errors: {

@@ -9,11 +9,14 @@ export const community = {
             title: 'Шрифти й значки',
         },
         hazards: {
-            body: 'Їх ведуть наші модератори й позначають водії. Можуть містити дані © учасники OpenStreetMap, ліцензія ODbL.',
+            body: 'Їх ведуть наші модератори й позначають водії. Можуть містити дані ©\u00A0учасники OpenStreetMap, ліцензія ODbL.',
             title: 'Камери й небезпеки',
         },
         label: 'Про застосунок',
-        map: { body: '© Mapbox, © учасники OpenStreetMap.', title: 'Мапа' },
+        map: {
+            body: '©\u00A0Mapbox, ©\u00A0учасники OpenStreetMap.',
+            title: 'Мапа',
+        },
         privacy: 'Конфіденційність',
     },
     errors: {
