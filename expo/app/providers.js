@@ -19,6 +19,7 @@ import {
 } from '../components/design-system/theme-scope.js';
 import { PALETTES } from '../components/design-system/theme.js';
 import { ServicesContext } from '../components/design-system/use-services.js';
+import { MessageOverlay } from '../components/root/message-overlay.js';
 
 const NAVIGATION_THEMES = mapValues(
     { dark: DarkTheme, light: DefaultTheme },
@@ -57,6 +58,7 @@ export function Providers({ children, store, tools }) {
                                         <BottomSheetModalProvider>
                                             {children}
                                         </BottomSheetModalProvider>
+                                        <MessageOverlay />
                                     </ConfirmProvider>
                                 </NavigationContainer>
                             </ThemeScope>

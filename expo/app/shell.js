@@ -1,8 +1,8 @@
+import { ChivoMono_700Bold } from '@expo-google-fonts/chivo-mono/700Bold';
 import { JetBrainsMono_600SemiBold } from '@expo-google-fonts/jetbrains-mono/600SemiBold';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
-import { Onest_800ExtraBold } from '@expo-google-fonts/onest/800ExtraBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -12,12 +12,11 @@ import { useSelector } from 'react-redux';
 import { RecorderHost } from '../components/dashcam/recorder-host.js';
 import { usePalette } from '../components/design-system/theme-scope.js';
 import OnboardingScreen from '../components/onboarding/onboarding-screen.js';
-import { MessageOverlay } from '../components/root/message-overlay.js';
 import { Navigator } from './navigator.js';
 
 const FONT_FILES = {
     JetBrainsMono_600SemiBold,
-    Onest_800ExtraBold,
+    ChivoMono_700Bold,
     Onest_400Regular,
     Onest_600SemiBold,
     Onest_700Bold,
@@ -45,7 +44,6 @@ export function Shell() {
             ) : (
                 <OnboardingScreen />
             )}
-            <MessageOverlay />
         </>
     );
 }

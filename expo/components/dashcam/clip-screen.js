@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Route from 'lucide-react-native/icons/route';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

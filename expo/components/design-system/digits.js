@@ -9,7 +9,6 @@ export function Digits({ color, size, ...props }) {
             style={{
                 color,
                 fontSize: size,
-                fontVariant: ['tabular-nums'],
                 includeFontPadding: false,
                 letterSpacing: -size * 0.04,
                 lineHeight: size * 1.15,

@@ -54,7 +54,7 @@ export const FONTS = {
     body: 'Onest_400Regular',
     heavy: 'Onest_700Bold',
     number: 'JetBrainsMono_600SemiBold',
-    digits: 'Onest_800ExtraBold',
+    digits: 'ChivoMono_700Bold',
     strong: 'Onest_600SemiBold',
 };
 

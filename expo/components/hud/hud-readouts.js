@@ -63,19 +63,23 @@ export function HudHazard({ unit }) {
     if (!upcoming) return null;
 
     const { type } = summariseSite(upcoming.hazards);
+    const [distance, distanceUnit] = formats
+        .roughDistance(upcoming.distanceM)
+        .split(/\s/);
 
     return (
         <View className="items-center" testID="hud-hazard">
-            <View className="flex-row items-center gap-3">
+            <View className="flex-row items-center gap-2">
                 <Icon
                     color={hudHazard}
                     glyph={HAZARD_LOOKS[type].glyph}
                     size={unit * 0.17}
                     strokeWidth={2.5}
                 />
-                <Digits color={hudHazard} size={unit * 0.14}>
-                    {formats.roughDistance(upcoming.distanceM)}
+                <Digits color={hudHazard} size={unit * 0.19}>
+                    {distance}
                 </Digits>
+                <Caption color={hudHazard}>{distanceUnit}</Caption>
                 {limitKmh !== null && (
                     <LimitSign
                         isInverted

@@ -1,6 +1,6 @@
 import Satellite from 'lucide-react-native/icons/satellite';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

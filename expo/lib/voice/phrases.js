@@ -25,6 +25,7 @@ function wordApproach(t, { distanceM, hazards }) {
 
 const WORDING = {
     approach: wordApproach,
+    dashcam: (t, { phrase }) => t(`dashcam:spoken.${phrase}`),
     no_gps: (t) => t('voice:noGps'),
     no_pack: (t, { country }) =>
         t('voice:noPack', { country: t(`common:countries.${country}`) }),

@@ -1,4 +1,4 @@
-import { selectVoiceLanguage } from '../device/device-slice.js';
+import { announce } from '../drive/announce.js';
 import { messageShown } from '../status/status-slice.js';
 import { selectOpenTripId } from '../trips/trips-slice.js';
 import {
@@ -10,20 +10,7 @@ import { dashcamChanged } from './dashcam-slice.js';
 
 // The driver's eyes are on the road, or on another app.
 function say(phrase) {
-    return (dispatch, getState, { clock, i18n, voice }) => {
-        if (!getState().settings.voice) return;
-
-        const language = selectVoiceLanguage(getState());
-
-        voice.say(
-            () => ({
-                announcement: { stage: 'dashcam', t: clock.now() },
-                language,
-                text: i18n.getFixedT(language)(`dashcam:spoken.${phrase}`),
-            }),
-            { isUrgent: false },
-        );
-    };
+    return announce({ phrase, stage: 'dashcam' });
 }
 
 export function dismissRecordingNotice() {

@@ -16,8 +16,10 @@ function asOfNow(announcement, position) {
     return ahead ? { ...announcement, distanceM: ahead.distanceM } : null;
 }
 
-export function announce(announcement) {
-    return (dispatch, getState, { i18n, voice }) => {
+export function announce(subject) {
+    return (dispatch, getState, { clock, i18n, voice }) => {
+        const announcement = { t: clock.now(), ...subject };
+
         if (!getState().settings.voice && announcement.stage !== 'test') return;
 
         function compose() {

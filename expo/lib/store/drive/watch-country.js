@@ -47,6 +47,6 @@ export function watchCountry() {
                 countriesMentioned: [...countriesMentioned, country],
             }),
         );
-        dispatch(announce({ country, stage: 'no_pack', t: position.t }));
+        dispatch(announce({ country, stage: 'no_pack' }));
     };
 }
