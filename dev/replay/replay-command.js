@@ -1,10 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { explainIssues } from '@farbeam/functions/shared/explain-issues.js';
 import { hazardSchema } from '@farbeam/functions/shared/hazard.js';
 import { program } from 'commander';
 import { settingsSchema } from '../../expo/lib/store/settings/settings-slice.js';
 import { runCommand } from '../../operator/run-command.js';
+import { userPath } from '../../operator/user-path.js';
 import { readDrive } from './read-drive.js';
 import { replayDrive } from './replay-drive.js';
 
@@ -48,7 +48,7 @@ async function blaming(source, read) {
 }
 
 function fromFile(name, read) {
-    const path = resolve(process.env.INIT_CWD ?? '.', name);
+    const path = userPath(name);
 
     return blaming(name, async () => {
         if ((await stat(path)).size > MAX_FILE_MB * 1e6)

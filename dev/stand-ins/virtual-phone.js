@@ -58,7 +58,7 @@ export function createVirtualServices({
 }
 
 /** Adds the means to drive a launched app: `{clock, device, store, tools}` in, a phone out. */
-export function takeTheWheel(parts) {
+function takeTheWheel(parts) {
     const { clock, device, store, tools } = parts;
 
     return {

@@ -24,12 +24,7 @@ export const profileSchema = z.object({
     rating: z.int(),
 });
 
-export const emailSchema = z
-    .string()
-    .trim()
-    .toLowerCase()
-    .max(254)
-    .pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 // Only the calling codes of our countries, so that nobody runs up a bill with texts to premium numbers abroad.
 const phoneSchema = z

@@ -14,7 +14,7 @@ export const HAZARD_TYPES = [
     ...ROAD_HAZARD_TYPES,
 ];
 
-export const CONTROLS = [
+const CONTROLS = [
     'speed',
     'average_speed',
     'red_light',
@@ -46,8 +46,8 @@ export const idSchema = z
         /^(?!\.\.?$|__.*__$)[^/\p{Cc}]{1,200}$/u,
         'Expected up to 200 characters without "/"',
     );
-export const latSchema = z.number().min(-90).max(90);
-export const lonSchema = z.number().min(-180).max(180);
+const latSchema = z.number().min(-90).max(90);
+const lonSchema = z.number().min(-180).max(180);
 export const pointSchema = z.object({ lat: latSchema, lon: lonSchema });
 export const headingSchema = z
     .number()

@@ -1,5 +1,6 @@
 // A chunk holds hazards as columns, sorted by latitude, which gzip far better than a list of objects
 // and can be searched without building any.
+import { boundsContain } from './geometry.js';
 import { hazardSchema } from './hazard.js';
 import {
     cellAt,
@@ -96,6 +97,18 @@ export function decodeChunk(chunk) {
     const { count, hazardAt } = openChunk(chunk);
 
     return Array.from({ length: count }, (_, row) => hazardAt(row));
+}
+
+/** The hazards of an opened chunk that lie within the bounds. */
+export function hazardsWithin(bounds, { count, hazardAt, lats, lons }) {
+    const hazards = [];
+
+    for (let row = 0; row < count; row += 1) {
+        if (boundsContain(bounds, lats[row], lons[row]))
+            hazards.push(hazardAt(row));
+    }
+
+    return hazards;
 }
 
 /** The tightest bounds around an opened chunk. */

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildSampleDrives } from '../../dev/samples/sample-drives.js';
 import { test } from './app-driver.js';
+import { mapCamera } from './map-driver.js';
 
 const { city } = buildSampleDrives('RU');
 
@@ -31,27 +32,23 @@ function watchRenders() {
 }
 
 test('a fix re-renders only what shows it', async ({ app, page }) => {
-    const fixes = city.fixes.map((fix, index) => ({
-        ...fix,
-        speedKmh: 68 + (index % 3),
-    }));
-
-    async function renderedByFixes() {
-        await app.drive(fixes.slice(0, 8));
-        await app.driveOn(fixes.slice(8, 18));
-        await page.waitForTimeout(2000);
+    async function renderedByFixes(settle) {
+        await app.drive(city.fixes.slice(0, 9));
+        await settle?.();
+        await page.waitForTimeout(1000);
         await page.evaluate(() => window.rendered.clear());
-        await page.waitForTimeout(2200);
+        await app.drive([{ ...city.fixes[9], speedKmh: 66 }]);
 
         return page.evaluate(() => [...window.rendered].sort());
     }
 
     await page.addInitScript(watchRenders);
     await app.start();
-    console.log(await renderedByFixes());
+    expect(await renderedByFixes()).toEqual(['HazardCard', 'Speed', 'Ticks']);
     await app.goTo('map');
-    await renderedByFixes();
-    console.log(await renderedByFixes());
+    expect(await renderedByFixes(() => mapCamera(page, 'hazard-map'))).toEqual([
+        'CarSource',
+    ]);
     await app.goTo('settings');
     expect(await renderedByFixes()).toEqual([]);
 });

@@ -15,7 +15,7 @@ export function Divider() {
     return <View className="h-px bg-line" />;
 }
 
-export function SectionLabel({ children }) {
+function SectionLabel({ children }) {
     return (
         <Text
             aria-level={2}

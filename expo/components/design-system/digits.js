@@ -10,7 +10,6 @@ export function Digits({ color, size, ...props }) {
                 color,
                 fontSize: size,
                 includeFontPadding: false,
-                letterSpacing: -size * 0.04,
                 lineHeight: size * 1.15,
             }}
             {...props}

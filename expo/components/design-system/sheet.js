@@ -136,6 +136,7 @@ export function Sheet({
                             glyph={X}
                             label={t('close')}
                             onPress={onClose}
+                            size={52}
                             testID={`${testID}-close`}
                         />
                     </View>

@@ -65,22 +65,22 @@ export function HazardCard() {
         <Card className="min-h-[92px]" testID="hazard-card">
             <View className="grow flex-row items-center gap-3 px-4 py-2">
                 <IconTile size={44} {...look} />
-                <View className="flex-1">
-                    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                        <Text className="shrink" variant="header">
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+                    <View className="shrink">
+                        <Text variant="header">
                             {t(`hazards:types.${site.type}`)}
                         </Text>
-                        <Text
-                            testID="hazard-card-distance"
-                            tone={look.tone}
-                            variant="reading"
-                        >
-                            {formats.roughDistance(upcoming.distanceM)}
-                        </Text>
+                        {details !== '' && (
+                            <Text tone="muted">{upperFirst(details)}</Text>
+                        )}
                     </View>
-                    {details !== '' && (
-                        <Text tone="muted">{upperFirst(details)}</Text>
-                    )}
+                    <Text
+                        testID="hazard-card-distance"
+                        tone={look.tone}
+                        variant="reading"
+                    >
+                        {formats.roughDistance(upcoming.distanceM)}
+                    </Text>
                 </View>
             </View>
             <ProgressBar

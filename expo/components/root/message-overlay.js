@@ -9,6 +9,7 @@ import { messageEnded } from '../../lib/store/status/status-slice.js';
 import { Banner } from '../design-system/banner.js';
 import { FLOATING_SHADOW } from '../design-system/theme.js';
 
+const BELOW_HEADER = 72;
 const SHOWN_MS = 4000;
 
 export function MessageOverlay() {
@@ -31,7 +32,7 @@ export function MessageOverlay() {
     return (
         <View
             className="absolute inset-x-4 items-center"
-            style={{ pointerEvents: 'none', top: top + 12 }}
+            style={{ pointerEvents: 'none', top: top + BELOW_HEADER }}
         >
             <View
                 className="w-full max-w-md rounded-row"

@@ -20,13 +20,16 @@ export function TripDetail({ trip }) {
     const isLandscape = useIsLandscape();
     const [list, setList] = useState('speedingEvents');
     const [focus, setFocus] = useState(null);
+    // Markers would cover the red stretches, which end at them.
     const hazards = useMemo(
         () =>
-            uniqBy(
-                trip.warnings.flatMap((warning) => warning.hazards),
-                ({ id }) => id,
-            ),
-        [trip],
+            list === 'warnings'
+                ? uniqBy(
+                      trip.warnings.flatMap((warning) => warning.hazards),
+                      ({ id }) => id,
+                  )
+                : [],
+        [list, trip],
     );
     const options = Object.keys(LIST_ROWS).map((value) => ({
         label: `${t(`lists.${value}`)} · ${trip[value].length}`,

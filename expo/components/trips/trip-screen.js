@@ -73,11 +73,7 @@ export default function TripScreen({ navigation, route }) {
             isPushed
             label={trip && formats.date(trip.summary.startedAt)}
             testID="trip-screen"
-            title={
-                trip
-                    ? `${formats.time(trip.summary.startedAt)}–${formats.time(trip.summary.endedAt)}`
-                    : t('trip')
-            }
+            title={trip ? formats.time(trip.summary.startedAt) : t('trip')}
             trailing={
                 <View className="flex-row gap-2">
                     {trip && (

@@ -20,7 +20,7 @@ export function followsStretch({ corridorM, stretch }, position) {
     );
 }
 
-export function isSilenceFor(silence, hazard) {
+function isSilenceFor(silence, hazard) {
     return (
         silence.hazard.id === hazard.id &&
         metresBetween(silence.hazard, hazard) <= MOVED_M

@@ -1,22 +1,9 @@
-import {
-    boundsContain,
-    boundsOverlap,
-} from '@farbeam/functions/shared/geometry.js';
+import { boundsOverlap } from '@farbeam/functions/shared/geometry.js';
 import {
     encodeChunk,
+    hazardsWithin,
     openChunk,
 } from '@farbeam/functions/shared/pack-chunk.js';
-
-function hazardsWithin(bounds, { count, hazardAt, lats, lons }) {
-    const hazards = [];
-
-    for (let row = 0; row < count; row += 1) {
-        if (boundsContain(bounds, lats[row], lons[row]))
-            hazards.push(hazardAt(row));
-    }
-
-    return hazards;
-}
 
 /**
  * Rebuilds the server's chunks from those on the phone and a change set. Gives a function from a chunk's

@@ -1,10 +1,12 @@
 import {
     boundsAround,
-    boundsContain,
     boundsOverlap,
     metresBetween,
 } from '@farbeam/functions/shared/geometry.js';
-import { openChunk } from '@farbeam/functions/shared/pack-chunk.js';
+import {
+    hazardsWithin,
+    openChunk,
+} from '@farbeam/functions/shared/pack-chunk.js';
 import { packPath } from './pack-files.js';
 
 const CHUNKS_KEPT = 96;
@@ -59,16 +61,9 @@ export function createPackLookup({ files, onDamage, shelf }) {
     }
 
     async function hazardsIn(bounds) {
-        const hazards = [];
-
-        for (const { count, hazardAt, lats, lons } of await chunksIn(bounds)) {
-            for (let row = 0; row < count; row += 1) {
-                if (boundsContain(bounds, lats[row], lons[row]))
-                    hazards.push(hazardAt(row));
-            }
-        }
-
-        return hazards;
+        return (await chunksIn(bounds)).flatMap((chunk) =>
+            hazardsWithin(bounds, chunk),
+        );
     }
 
     /** `{bounds, hazards}`, covering at least the radius around the car. */

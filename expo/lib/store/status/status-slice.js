@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const statusSlice = createSlice({
+const statusSlice = createSlice({
     initialState: {
         damagedFiles: [],
         message: null,
