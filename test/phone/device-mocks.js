@@ -5,6 +5,7 @@ export const device = {
     accuracy: 'fine',
     audioCalls: [],
     isAlways: true,
+    reportPlayback: null,
     status: 'granted',
     taskOptions: null,
     tasks: new Map(),
@@ -67,6 +68,7 @@ jest.mock('expo-speech', () => ({
 
 jest.mock('expo-audio', () => ({
     createAudioPlayer: () => ({
+        addListener: (name, listener) => (mockDevice.reportPlayback = listener),
         pause: () => mockDevice.audioCalls.push('pause'),
         play() {
             mockDevice.audioCalls.push(this.loop ? 'loop' : 'play');

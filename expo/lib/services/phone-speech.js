@@ -3,8 +3,10 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import silenceSound from '../../assets/sounds/silence.wav';
 import toneSound from '../../assets/sounds/tone.wav';
+import { runOverdue, systemClock } from './system-clock.js';
 
 const TONE_MS = 700;
+const STATUS_EVERY_MS = 100;
 
 // Fields left out of an audio mode are reset.
 function setInterruptionMode(interruptionMode, { isMicrophoneOn = false }) {
@@ -19,11 +21,31 @@ function setInterruptionMode(interruptionMode, { isMicrophoneOn = false }) {
 
 export function createPhoneSpeech() {
     let hasSetMode = false;
+    let isHolding = false;
     let silence;
     let tone;
 
+    function createSilence() {
+        const player = createAudioPlayer(silenceSound, {
+            updateInterval: STATUS_EVERY_MS,
+        });
+
+        player.loop = true;
+        player.addListener('playbackStatusUpdate', ({ playing }) => {
+            // After a call, Android resumes a player that it interrupted, even one that we have paused since.
+            if (playing && !isHolding) player.pause();
+
+            // With frozen timers a phrase would never start, and other audio would stay ducked.
+            runOverdue();
+        });
+
+        return player;
+    }
+
     // Speech neither takes audio focus on Android nor gives it back on iOS. A playing player does both.
     async function holdAudio(audio) {
+        isHolding = true;
+
         try {
             // Setting the mode also moves Android's speakerphone routing, so there it is set once.
             if (Platform.OS === 'ios' || !hasSetMode)
@@ -31,13 +53,13 @@ export function createPhoneSpeech() {
 
             hasSetMode = true;
         } finally {
-            silence ??= createAudioPlayer(silenceSound);
-            silence.loop = true;
+            silence ??= createSilence();
             silence.play();
         }
     }
 
     async function releaseAudio(audio) {
+        isHolding = false;
         silence?.pause();
 
         // iOS reactivates the session after a phone call, which would duck the music again.
@@ -49,7 +71,7 @@ export function createPhoneSpeech() {
         tone ??= createAudioPlayer(toneSound);
         await tone.seekTo(0);
         tone.play();
-        await new Promise((resolve) => setTimeout(resolve, TONE_MS));
+        await new Promise((resolve) => systemClock.after(TONE_MS, resolve));
     }
 
     function say({ language, text }) {
