@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { createTaskHold } from './task-hold.js';
 
 const TASK_NAME = 'farbeam-location';
 const KMH_PER_METRE_A_SECOND = 3.6;
@@ -82,8 +83,10 @@ export const phoneLocation = {
     getPermission,
     /** Call it while the entry file loads: the system unregisters a task that it finds undefined. */
     onFixes(handleFixes) {
+        const hold = createTaskHold();
+
         TaskManager.defineTask(TASK_NAME, ({ data }) =>
-            handleFixes((data?.locations ?? []).map(toFix)),
+            hold(handleFixes((data?.locations ?? []).map(toFix))),
         );
     },
     requestBackground,

@@ -64,3 +64,31 @@ test('fixes arrive in km/h, negative readings as unknown, and an error as no fix
         [],
     ]);
 });
+
+test('during long work one task is pending at a time, with a break before Android would freeze the timers', async () => {
+    const pendingEachMinute = [];
+    let pending = 0;
+    let finishWork;
+
+    jest.useFakeTimers();
+    phoneLocation.onFixes(
+        jest
+            .fn()
+            .mockReturnValueOnce(
+                new Promise((resolve) => (finishWork = resolve)),
+            ),
+    );
+
+    while (pendingEachMinute.length < 6) {
+        pending += 1;
+        Promise.resolve(deliverToTask([])).then(() => (pending -= 1));
+        await jest.advanceTimersByTimeAsync(60_000);
+        pendingEachMinute.push(pending);
+    }
+
+    expect(pendingEachMinute).toEqual([1, 1, 0, 1, 0, 1]);
+
+    finishWork();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(pending).toBe(0);
+});
