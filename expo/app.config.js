@@ -72,7 +72,8 @@ module.exports = {
         [
             'expo-audio',
             {
-                enableBackgroundPlayback: true,
+                // It would declare a media service that never runs, which Google Play asks to see at work.
+                enableBackgroundPlayback: false,
                 microphonePermission: usage.NSMicrophoneUsageDescription,
             },
         ],
@@ -88,6 +89,7 @@ module.exports = {
         [
             'expo-location',
             {
+                androidForegroundServiceIcon: './assets/images/mark.png',
                 isAndroidBackgroundLocationEnabled: true,
                 isAndroidForegroundServiceEnabled: true,
                 isIosBackgroundLocationEnabled: true,
@@ -111,6 +113,8 @@ module.exports = {
                 imageWidth: 220,
             },
         ],
+        ['./plugins/with-background-modes.js', ['audio', 'location']],
         './plugins/with-backup-exclusion.js',
+        './plugins/with-lasting-activity.js',
     ],
 };

@@ -77,7 +77,6 @@ test('the native configuration has the permissions and background modes it needs
         'CAMERA',
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_LOCATION',
-        'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
         'INTERNET',
         'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',
@@ -85,12 +84,17 @@ test('the native configuration has the permissions and background modes it needs
         'RECORD_AUDIO',
     ]);
     assert.equal(application[0].$['android:allowBackup'], 'false');
-    assert.deepEqual(
-        ios.infoPlist.UIBackgroundModes.filter(
-            (mode) => mode !== 'fetch',
-        ).sort(),
-        ['audio', 'location'],
+    assert.deepEqual(application[0].service ?? [], []);
+    assert.match(
+        application[0].activity[0].$['android:configChanges'],
+        /orientation.*uiMode.*fontScale\|navigation/,
     );
+    assert.ok(
+        application[0]['meta-data'].some(({ $ }) =>
+            $['android:name'].endsWith('foreground_service_icon'),
+        ),
+    );
+    assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio', 'location']);
 
     for (const use of [
         'Camera',

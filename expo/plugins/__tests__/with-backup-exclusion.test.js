@@ -1,18 +1,9 @@
 const assert = require('node:assert/strict');
-const { execFileSync } = require('node:child_process');
-const { dirname, join } = require('node:path');
 const { test } = require('node:test');
 const withBackupExclusion = require('../with-backup-exclusion.js');
+const { readTemplate } = require('./read-template.js');
 
-const TEMPLATE = execFileSync(
-    'tar',
-    [
-        '-xzOf',
-        join(dirname(require.resolve('expo/package.json')), 'template.tgz'),
-        'package/ios/HelloWorld/AppDelegate.swift',
-    ],
-    { encoding: 'utf8' },
-);
+const TEMPLATE = readTemplate('ios/HelloWorld/AppDelegate.swift');
 
 async function prebuild(contents, language = 'swift') {
     const { modResults } = await withBackupExclusion({}).mods.ios.appDelegate({
