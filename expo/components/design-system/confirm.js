@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { Button } from './button.js';
 import { Card } from './card.js';
 import { Text } from './text.js';
@@ -59,10 +59,12 @@ function ConfirmDialog({ action, body, onAnswer, title }) {
 
 export function ConfirmProvider({ children }) {
     const [question, setQuestion] = useState(null);
-    const confirm = useCallback(
-        (words) => new Promise((resolve) => setQuestion({ resolve, words })),
-        [],
-    );
+    const confirm = useCallback((words) => {
+        // While a field has the keyboard, the dialog's first tap would only put it away.
+        Keyboard.dismiss();
+
+        return new Promise((resolve) => setQuestion({ resolve, words }));
+    }, []);
 
     function answer(isConfirmed) {
         setQuestion(null);

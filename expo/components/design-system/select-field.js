@@ -14,7 +14,8 @@ export function SelectField({ control, label, name, options, testID }) {
         <Field label={label}>
             <View className="overflow-hidden rounded-input border border-outline">
                 <Picker
-                    aria-label={label}
+                    // The phone's pickers drop aria-label.
+                    accessibilityLabel={label}
                     dropdownIconColor={palette.muted}
                     itemStyle={{
                         color: palette.ink,
@@ -22,6 +23,7 @@ export function SelectField({ control, label, name, options, testID }) {
                         height: 132,
                     }}
                     onValueChange={(value) => field.onChange(value)}
+                    prompt={label}
                     selectedValue={field.value}
                     style={{ ...inputStyle(palette), borderWidth: 0 }}
                     testID={testID}

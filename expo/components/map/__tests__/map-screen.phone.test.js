@@ -2,7 +2,7 @@ import '@rnmapbox/maps/setup-jest';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NativeModules, processColor } from 'react-native';
+import { Keyboard, NativeModules, processColor } from 'react-native';
 import { createCar } from '../../../../dev/simulator/scripted-car.js';
 import { settle } from '../../../../dev/stand-ins/virtual-clock.js';
 import {
@@ -160,6 +160,26 @@ test('a long press adds an object there, with a direction set by screen reader',
         { direction: 355, lat: 55.749, lon: 37.623 },
     ]);
     expect(featuresOf('hazards')).toHaveLength(2);
+});
+
+test('the object form names its picker, and puts the keyboard away before asking to discard', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+    await show(MapScreen);
+    await emit(natives('MapView')[0].props.onLongPress, {
+        geometry: { coordinates: [37.623, 55.749] },
+    });
+    expect(screen.getByTestId('object-type')).toHaveAccessibleName('Type');
+
+    await perform(() =>
+        fireEvent.changeText(screen.getByTestId('object-note'), 'Elk'),
+    );
+    dismiss.mockClear();
+    await perform(
+        () => void fireEvent.press(screen.getByTestId('object-cancel-button')),
+    );
+    expect(screen.getByTestId('confirm-dialog')).toBeOnTheScreen();
+    expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('a fix moves the car and redraws nothing else, and nothing at all in the background', async () => {
