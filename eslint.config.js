@@ -122,7 +122,7 @@ export default [
         },
     },
     {
-        files: ['dev/**', 'test/browser/**', 'bench/browser/**'],
+        files: ['dev/**', 'test/browser/**', 'bench/year/**'],
         languageOptions: { globals: globals.browser },
     },
     {

@@ -7,7 +7,7 @@ import { LOOPBACK } from '../../test/emulator/project.js';
 import { withEmulators } from '../../test/emulator/start-emulators.js';
 import { APP_PORT, EMULATOR_PORTS } from '../dev-ports.js';
 import { publishSamples } from '../samples/publish-samples.js';
-import { runExpo } from './run-expo.js';
+import { APP_URL, startAppServer } from './app-server.js';
 
 const DATA_FOLDER = join(import.meta.dirname, '../../.local/dev-data');
 
@@ -31,35 +31,30 @@ async function requireFreePorts() {
 }
 
 async function serveApp({ env, signal }) {
-    await publishSamples(env);
+    const server = startAppServer({ lan });
 
-    // In its own process group, so that Metro's and Tailwind's workers end with it.
-    const expo = runExpo(
-        'dev',
-        [
-            'start',
-            '--dev-client',
-            '--port',
-            String(APP_PORT),
-            lan ? '--lan' : '--localhost',
-        ],
-        {
-            detached: true,
-            reject: false,
-            stdio: ['ignore', 'inherit', 'inherit'],
-        },
-    );
+    async function announceWhenReady() {
+        await Promise.all([server.prebuild(signal), publishSamples(env)]);
+        console.log(
+            `\nFarbeam is ready at ${APP_URL}. Ctrl-C stops everything.\n`,
+        );
+        await once(signal, 'abort');
+    }
 
-    console.log(
-        `Farbeam is at http://localhost:${APP_PORT}. Ctrl-C stops everything.`,
-    );
+    try {
+        console.log('Building the app and publishing sample hazards…');
+        await Promise.race([
+            once(signal, 'abort'),
+            server.ended,
+            announceWhenReady(),
+        ]);
 
-    if (!signal.aborted) await Promise.race([expo, once(signal, 'abort')]);
-    if (!signal.aborted) throw new Error('The app server stopped.');
+        if (!signal.aborted) throw new Error('The app server stopped.');
 
-    process.kill(-expo.pid, 'SIGTERM');
-    await expo;
-    console.log("Saving the emulators' data…");
+        console.log("\nSaving the emulators' data…");
+    } finally {
+        await server.stop();
+    }
 }
 
 await runCommand(async () => {
@@ -71,3 +66,6 @@ await runCommand(async () => {
         ports: EMULATOR_PORTS,
     });
 });
+
+// A Firestore client that Ctrl-C caught at work would go on retrying.
+process.exit();
