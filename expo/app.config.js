@@ -89,7 +89,8 @@ module.exports = {
         [
             'expo-location',
             {
-                androidForegroundServiceIcon: './assets/images/mark.png',
+                androidForegroundServiceIcon:
+                    './assets/images/notification.png',
                 isAndroidBackgroundLocationEnabled: true,
                 isAndroidForegroundServiceEnabled: true,
                 isIosBackgroundLocationEnabled: true,

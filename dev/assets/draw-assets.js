@@ -54,6 +54,7 @@ const FILES = {
     'images/icon-small.png': png(BACKGROUND + MARK, '0 0 100 100', 144),
     'images/icon.png': png(BACKGROUND + MARK, '0 0 100 100', 1024),
     'images/mark.png': png(MARK, '-16 -20 140 140', 1024),
+    'images/notification.png': png(MARK, '20 16 68 68', 96),
     'sounds/silence.wav': wav(1, () => 0),
     'sounds/tone.wav': wav(0.6, twoNotes),
 };

@@ -33,11 +33,22 @@ test('the Android and iOS bundles build, and hold nothing from dev/ or test/ but
     assert.equal(maps.length, 2);
 
     for (const map of maps) {
-        const { sources } = JSON.parse(await readFile(map, 'utf8'));
+        const { sources, sourcesContent } = JSON.parse(
+            await readFile(map, 'utf8'),
+        );
         const ours = sources.filter(
             (source) => !source.includes('node_modules'),
         );
 
+        // Built from the wrong folder, a bundle has no styles at all.
+        assert.match(
+            sourcesContent[
+                sources.findIndex((source) =>
+                    source.includes('css-interop/.cache'),
+                )
+            ],
+            /rounded-card/,
+        );
         assert.ok(ours.includes('/expo/lib/services/phone-location.js'));
         assert.deepEqual(
             ours.filter((source) =>

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-export const DATA_FOLDER = 'farbeam';
+const DATA_FOLDER = 'farbeam';
 
 // iOS moves the app's container between updates, so only names relative to this folder are ever stored.
 function fileAt(name) {
