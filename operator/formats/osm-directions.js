@@ -39,11 +39,11 @@ export function deviceDirection(device, relations) {
         : {};
 }
 
-/** A section may wind, so its road's first stretch counts where the file has it. */
-export function sectionHeading(start, end, roads) {
+/** A section may wind, so only its road's first stretch tells how it is entered. Null if the file lacks that. */
+export function sectionHeading(start, roads) {
     const stretch = roads
         .flatMap((points) => [points, points.toReversed()])
         .find(([first]) => first && metresBetween(first, start) <= SAME_SPOT_M);
 
-    return headingOf(start, stretch?.[1]) ?? headingOf(start, end);
+    return headingOf(start, stretch?.[1]);
 }
