@@ -37,6 +37,7 @@ export const DIALECTS = {
             21: OTHER,
             22: OTHER,
             100: { notHazard: 'a town entry' },
+            107: OTHER,
         },
         turnDegrees: 180,
     },

@@ -109,6 +109,8 @@ export function readSpeedcam(
             );
 
         if (notHazard) skip(`${notHazard} is not a hazard`);
+        if (values.length <= columns.indexOf('dirtype'))
+            skip('it is cut off before DIRTYPE');
 
         return {
             controls: controls && union(controls, controlsIn(comment)),

@@ -63,12 +63,14 @@ test('PocketGIS has its own codes, and controls in its comments', () => {
     const text = `${HEADER},DISTANCE,ANGLE
 1,10.1,51.1,3,60,1,10,300,20 // a1 | Перекрёсток "Север", съезд | Стоп-линия
 2,10.2,51.2,100,60,1,10,300,20 // a2
-3,10.3,51.3,20,0,0,0,300,20`;
+3,10.3,51.3,20,0,0,0,300,20
+4,10.4,51.4,107,0,1,90,300,20`;
 
     assert.deepEqual(readSample(text, 'type direction controls'), {
         rows: [
             ['red_light', 190, ['red_light', 'stop_line']],
             ['police_post', null, []],
+            ['other', 270, []],
         ],
         skipped: ['line 3: a town entry is not a hazard'],
     });
@@ -83,7 +85,8 @@ test('a bad row is skipped with its line and reason, and a doubtful direction wa
 4,10,4,51,4,1,60,1,0
 5,10.5,51.5,1,60,1,-1
 5,10.5,51.5,1,60,1,-1
-5,10.6,51.6,1,60,9,90`;
+5,10.6,51.6,1,60,9,90
+6,10.7,51.7,1,6`;
 
     assert.deepEqual(readSample(text, 'lat direction', IGO), {
         rows: [
@@ -96,6 +99,7 @@ test('a bad row is skipped with its line and reason, and a doubtful direction wa
             'line 5: 10.3, 51.3 is outside DE; latitude and longitude may be swapped',
             'line 6: it has more cells than the table has columns',
             'line 8: its id "speedcam-5" repeats that of line 7',
+            'line 10: it is cut off before DIRTYPE',
         ],
     });
 });
