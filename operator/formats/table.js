@@ -54,6 +54,15 @@ function findDelimiter(text) {
     });
 }
 
+/** A spreadsheet that expects another separator opens a table in one column, and quotes each row as a cell. */
+function unquoteRows(text) {
+    return text.replace(/^"(.*)"$/gm, (line, row) =>
+        row.replaceAll('""', '').includes('"')
+            ? line
+            : row.replaceAll('""', '"'),
+    );
+}
+
 function parseRows(text) {
     const rows = [];
     let line = 1;
@@ -98,7 +107,7 @@ export function readTable(text) {
         'The file holds',
     );
 
-    const rows = parseRows(text.replace(/\r\n?/g, '\n'));
+    const rows = parseRows(unquoteRows(text.replace(/\r\n?/g, '\n')));
     const start = rows.findIndex(
         ({ cells }) => isHeader(cells) || startsWithNumbers(cells),
     );

@@ -21,6 +21,9 @@ const SAVINGS = {
     'a title in brackets': (text) => `[Cameras]\n${text}`,
     'an empty first column': (text) => text.replace(/^(?=.)/gm, ','),
     CRLF: (text) => text.replaceAll('\n', '\r\n'),
+    'each row saved as one cell': (text) =>
+        text.replace(/[^,\n]+$/gm, '""$&""').replace(/.+/g, '"$&"'),
+    'every cell quoted': (text) => text.replace(/[^,\n]+/g, '"$&"'),
     'empty rows and columns': (text) => text.replaceAll('\n', ',,\n,,,\n \n'),
     'other letter case': (text) =>
         text.replace(/^.*/, (line) => line.toLowerCase()),
