@@ -1,4 +1,4 @@
-import { countryAt } from '../../functions/shared/borders.js';
+import { countriesAround, countryAt } from '../../functions/shared/borders.js';
 import { explainIssues } from '../../functions/shared/explain-issues.js';
 import { hazardSchema } from '../../functions/shared/hazard.js';
 import { placeKey, placeNumber } from '../place-number.js';
@@ -11,7 +11,7 @@ const rowSchema = hazardSchema.extend({
 });
 
 function requireInside(country, { lat, lon }) {
-    if (countryAt({ lat, lon }) === country) return;
+    if (countriesAround({ lat, lon }).includes(country)) return;
 
     const isSwapped =
         Math.abs(lon) <= 90 && countryAt({ lat: lon, lon: lat }) === country;

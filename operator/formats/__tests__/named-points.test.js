@@ -74,6 +74,20 @@ test('a repeated point is one hazard with the lower limit', () => {
     );
 });
 
+test('a list keeps its border towns, whoever the neighbour is, and not the towns beyond', () => {
+    assert.deepEqual(
+        readSample(
+            '24.1466,65.8481,Tornio\n28.5464,60.9606,Nuijamaa\n28.75,60.71,Vyborg',
+            'lat',
+            { country: 'FI' },
+        ),
+        {
+            rows: [[65.8481], [60.9606]],
+            skipped: ['line 3: 60.71, 28.75 is outside FI'],
+        },
+    );
+});
+
 test('a POI table with a header may put latitude first', () => {
     assert.deepEqual(
         readSample(

@@ -15,7 +15,7 @@ const LISTS = {
     'de-hoyerswerda-relation.osm': [0, 1, 0, {}],
     'de-jena-osm-2014.geojson': [10, 0, 6, { speedLimit: 50 }],
     'de-jena-overpass-2014.json': [10, 0, 6, { speedLimit: 50 }],
-    'de-osm-overpass-2020.osm': [4613, 6116, 4613, { direction: null }],
+    'de-osm-overpass-2020.osm': [4624, 6105, 4624, { direction: null }],
     'fi-garmin-80.csv': [302, 0, 302, { speedLimit: 80 }],
     'kz-navitel-excerpt.txt': [
         41,
