@@ -59,7 +59,8 @@ export function readDrive(text) {
             : readCsvDrive(text)
     ).flatMap(toFix);
 
-    if (fixes.length === 0) throw new Error('The drive holds no track points.');
+    if (fixes.length === 0)
+        throw new Error('The drive holds no track points with a time.');
 
     return fixes;
 }

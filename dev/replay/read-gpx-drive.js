@@ -2,7 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 const LISTS = ['trk', 'trkseg', 'trkpt'];
 
-/** The track points of a GPX 1.0 or 1.1 file, as text with each point's place. */
+/** The timed track points of a GPX 1.0 or 1.1 file, as text with each point's place. */
 export function readGpxDrive(text) {
     const { err } = XMLValidator.validate(text.trimStart());
 
@@ -13,7 +13,7 @@ export function readGpxDrive(text) {
 
     const { gpx } = new XMLParser({
         attributeNamePrefix: '',
-        ignoreAttributes: false,
+        ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
         isArray: (name) => LISTS.includes(name),
         parseTagValue: false,
         removeNSPrefix: true,
@@ -37,5 +37,6 @@ export function readGpxDrive(text) {
                 time,
                 where: `Track point ${index + 1}`,
             };
-        });
+        })
+        .filter(({ time }) => time);
 }

@@ -1,6 +1,7 @@
 import { COUNTRIES } from '@farbeam/functions/shared/countries.js';
+import { isHidden } from '@farbeam/functions/shared/report.js';
 import { HOUR_MS, toIso } from '@farbeam/functions/shared/time.js';
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { shutDown } from '../../expo/lib/store/drive/drive-thunks.js';
 import { selectTrips } from '../../expo/lib/store/trips/trips-slice.js';
 import { loadTrip } from '../../expo/lib/store/trips/trips-thunks.js';
@@ -50,14 +51,21 @@ export async function replayDrive({ fixes, hazards, settings }) {
         startMs: fixes[0].t,
     });
 
+    const shown = hazards.filter(
+        (hazard) => hazard.source !== 'community' || !isHidden(hazard),
+    );
+
     // Every pack warns wherever its hazards lie; the empty ones keep any country from counting as missing.
     for (const country of COUNTRIES)
-        await phone.install(country, country === COUNTRIES[0] ? hazards : []);
+        await phone.install(country, country === COUNTRIES[0] ? shown : []);
 
     for (const [index, fix] of fixes.entries()) {
+        const nextAt = fixes[index + 1]?.t;
         // A lone time stamp from the future is the receiver's fault: the phone's clock does not follow it.
         const arrivesAt =
-            fix.t - fixes[index + 1]?.t > HOUR_MS ? phone.clock.now() : fix.t;
+            nextAt < fix.t && nextAt > phone.clock.now()
+                ? phone.clock.now()
+                : fix.t;
 
         // Nothing more happens once an hour has passed without a fix.
         await phone.clock.advanceTo(
@@ -78,7 +86,10 @@ export async function replayDrive({ fixes, hazards, settings }) {
     trips.reverse();
 
     return {
-        announcements: phone.spoken.map(toAnnouncement),
+        announcements: sortBy(phone.spoken.map(toAnnouncement), [
+            'time',
+            'stage',
+        ]),
         trips: trips.map(toTrip),
         speedingEvents: trips.flatMap((trip) => trip.speedingEvents),
     };

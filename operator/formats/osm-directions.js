@@ -6,6 +6,8 @@ import {
 
 const AGREEING_DEGREES = 20;
 const SAME_SPOT_M = 2;
+// A longer section may wind far from the line between its ends.
+const STRAIGHT_SECTION_M = 5000;
 
 function headingOf(from, to) {
     return from && to && metresBetween(from, to) > SAME_SPOT_M
@@ -39,11 +41,14 @@ export function deviceDirection(device, relations) {
         : {};
 }
 
-/** A section may wind, so only its road's first stretch tells how it is entered. Null if the file lacks that. */
-export function sectionHeading(start, roads) {
+/** How a section is entered: by its road's first stretch or, where the file lacks that, toward a near end. */
+export function sectionHeading(start, end, roads) {
     const stretch = roads
         .flatMap((points) => [points, points.toReversed()])
         .find(([first]) => first && metresBetween(first, start) <= SAME_SPOT_M);
 
-    return headingOf(start, stretch?.[1]);
+    const nearEnd =
+        end && metresBetween(start, end) <= STRAIGHT_SECTION_M ? end : null;
+
+    return headingOf(start, stretch?.[1] ?? nearEnd);
 }

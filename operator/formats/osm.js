@@ -73,7 +73,7 @@ function sectionFields({ devices, from: [start], id, roads, tags, to: [end] }) {
     return {
         ...toPosition(start),
         ...kind,
-        direction: sectionHeading(start, roads),
+        direction: sectionHeading(start, end, roads),
         id: `osm-relation-${id}`,
         sectionEnd: toPosition(end),
         speedLimit:

@@ -44,7 +44,10 @@ export function withLog(state, { log, records }) {
     return {
         announcements: [],
         records,
-        state: log === state.log ? state : { ...state, log },
+        state:
+            log === state.log
+                ? state
+                : { ...state, log, section: log.isOpen ? state.section : null },
     };
 }
 
@@ -181,7 +184,7 @@ export function stepDrive(
             haltedAt,
             log,
             restingPlace,
-            section,
+            section: state.log.isOpen && !log.isOpen ? null : section,
             signal: 'good',
             track,
             warnings,

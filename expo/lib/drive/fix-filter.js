@@ -1,7 +1,9 @@
 import { metresBetween } from '@farbeam/functions/shared/geometry.js';
+import { clamp } from 'es-toolkit';
 import {
     deriveMotion,
     FASTEST_CAR_KMH,
+    SIGNAL_LOST_MS,
     speedBetween,
     STANDING_BELOW_KMH,
 } from './motion.js';
@@ -10,6 +12,8 @@ export const NO_TRACK = { newestFixAt: 0, position: null, suspect: null };
 
 // Anything vaguer comes from cell towers, and could not place the car on a road.
 const WORST_ACCURACY_M = 150;
+const ANY_GAP_KMH = 150;
+const GAP_SPEED_MARGIN = 1.3;
 const JITTER_M = 30;
 const FOLLOW_AFTER_MS = 10_000;
 const FOLLOW_AFTER_M = 25;
@@ -23,10 +27,22 @@ function isUsable({ accuracyM, lat, lon }) {
     );
 }
 
+// Jamming often comes before spoofing, and at top speed a few silent minutes would reach any airport.
+function fastestAverageKmh(from, to) {
+    if (from.link === 'jump' || to.t - from.t <= SIGNAL_LOST_MS)
+        return FASTEST_CAR_KMH;
+
+    return clamp(
+        GAP_SPEED_MARGIN * Math.max(from.speedKmh, to.speedKmh ?? 0),
+        ANY_GAP_KMH,
+        FASTEST_CAR_KMH,
+    );
+}
+
 function couldDrive(from, to) {
     return (
         speedBetween(from, to) <=
-        FASTEST_CAR_KMH + (JITTER_M / (to.t - from.t)) * 3600
+        fastestAverageKmh(from, to) + (JITTER_M / (to.t - from.t)) * 3600
     );
 }
 

@@ -3,6 +3,7 @@ import {
     degreesApart,
     metresBetween,
 } from '@farbeam/functions/shared/geometry.js';
+import { median } from 'es-toolkit';
 
 export const FASTEST_CAR_KMH = 320;
 export const MOVING_KMH = 10;
@@ -11,11 +12,13 @@ export const STANDING_BELOW_KMH = 5;
 
 // Movement shorter than this cannot be told from GPS jitter.
 const CLEAR_MOVE_M = 20;
+const CRAWLING_KMH = 20;
+const CRAWLING_MOVE_M = 30;
 const STEADY_MOVE_M = 50;
 const FIRST_HEADING_M = 8;
 const SPEED_WINDOW_MS = 5000;
 const TRAIL_MS = 15_000;
-const HARDEST_SPEED_GAIN_KMH = 40;
+const HARDEST_SPEED_GAIN_KMH = 30;
 const FALSE_NORTH_DEGREES = 30;
 
 export function speedBetween(from, to) {
@@ -26,8 +29,9 @@ function isKnown(reading) {
     return Number.isFinite(reading) && reading >= 0;
 }
 
-function measureSpeed(trail, fix) {
-    const base =
+/** The latest stretch that is long enough, in metres or in seconds, to show a speed. */
+function lastStretch(trail, fix) {
+    const from =
         trail.findLast(
             (point) =>
                 (point.hasSpeed && fix.speedKmh === 0) ||
@@ -36,36 +40,42 @@ function measureSpeed(trail, fix) {
         ) ?? trail[0];
 
     return {
-        hasClearlyMoved: metresBetween(base, fix) >= CLEAR_MOVE_M,
-        measuredKmh: Math.min(FASTEST_CAR_KMH, speedBetween(base, fix)),
+        hasClearlyMoved: metresBetween(from, fix) >= CLEAR_MOVE_M,
+        // The stretch may begin at a stray position, which the last step alone would not.
+        kmh: Math.min(
+            FASTEST_CAR_KMH,
+            speedBetween(from, fix),
+            speedBetween(trail.at(-1), fix),
+        ),
     };
 }
 
-function chooseSpeed(previous, fix) {
+// A stray position makes two wild stretches, out and back, which the median passes over.
+function steadySpeed(trail, fix, stretch) {
+    const recent = trail.filter(
+        (point) => point.stretchKmh >= 0 && fix.t - point.t < SPEED_WINDOW_MS,
+    );
+
+    return median([...recent.map((point) => point.stretchKmh), stretch.kmh]);
+}
+
+function chooseSpeed(previous, fix, stretch) {
     const reported = fix.speedKmh;
     const isPossible = isKnown(reported) && reported <= FASTEST_CAR_KMH;
 
     if (!previous) return isPossible ? reported : 0;
-    if (
-        isPossible &&
-        reported > 0 &&
-        reported <= previous.speedKmh + HARDEST_SPEED_GAIN_KMH
-    )
-        return reported;
-
-    const { hasClearlyMoved, measuredKmh } = measureSpeed(previous.trail, fix);
-
     // Android reports an unknown speed as 0.
-    if (reported === 0 && !hasClearlyMoved) return 0;
-    if (!isKnown(reported) || reported === 0) return measuredKmh;
+    if (reported === 0 && !stretch.hasClearlyMoved) return 0;
+    if (!(reported > 0)) return steadySpeed(previous.trail, fix, stretch);
 
     // A sudden gain counts only when the positions bear it out.
-    return isPossible && reported <= measuredKmh + HARDEST_SPEED_GAIN_KMH
+    const believableKmh =
+        Math.max(previous.speedKmh, speedBetween(previous, fix)) +
+        HARDEST_SPEED_GAIN_KMH;
+
+    return isPossible && reported <= believableKmh
         ? reported
-        : Math.min(
-              previous.speedKmh || measuredKmh,
-              measuredKmh + HARDEST_SPEED_GAIN_KMH,
-          );
+        : previous.speedKmh || stretch.kmh;
 }
 
 function headingOver(previous, fix, lengthM) {
@@ -82,12 +92,11 @@ function chooseHeading(previous, fix, speedKmh) {
     if (speedKmh < STANDING_BELOW_KMH) return kept;
     if (fix.heading > 0) return fix.heading % 360;
 
+    // At walking pace, what looks like movement may be a standing car's jitter.
+    const neededM = speedKmh < CRAWLING_KMH ? CRAWLING_MOVE_M : CLEAR_MOVE_M;
     const measured =
-        headingOver(
-            previous,
-            fix,
-            kept === null ? FIRST_HEADING_M : CLEAR_MOVE_M,
-        ) ?? kept;
+        headingOver(previous, fix, kept === null ? FIRST_HEADING_M : neededM) ??
+        kept;
 
     if (fix.heading !== 0) return measured;
 
@@ -117,11 +126,18 @@ function linkFrom(previous, fix) {
  */
 export function deriveMotion(previous, fix) {
     const { lat, lon, t } = fix;
-    const speedKmh = Math.round(chooseSpeed(previous, fix) * 10) / 10;
+    const stretch = previous && lastStretch(previous.trail, fix);
+    const speedKmh = Math.round(chooseSpeed(previous, fix, stretch) * 10) / 10;
     const trail =
         previous?.trail.filter((point) => t - point.t < TRAIL_MS) ?? [];
 
-    trail.push({ hasSpeed: fix.speedKmh > 0, lat, lon, t });
+    trail.push({
+        hasSpeed: fix.speedKmh > 0,
+        lat,
+        lon,
+        stretchKmh: stretch?.kmh,
+        t,
+    });
 
     return {
         heading: chooseHeading(previous, fix, speedKmh),

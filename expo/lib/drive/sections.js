@@ -4,17 +4,22 @@ import {
     metresBetween,
     nearestOnSegment,
 } from '@farbeam/functions/shared/geometry.js';
+import { clamp } from 'es-toolkit';
 import { advanceOdometer, startOdometer } from './odometer.js';
 import { appliesToHeading } from './relevance.js';
 
-const GATE_M = 35;
+const ENTRY_GATE_M = 35;
+const EXIT_GATE_M = 80;
+// In a chain of sections, the next entry may be mapped a little before this one's end.
+const CHAINED_WITHIN_M = 200;
 // The straight line across a tunnel misses a gate on its bend by up to this share of its length.
 const GAP_GATE_SHARE = 0.15;
-// A section knows only its two ends, so leaving the road shows as driving this far without getting nearer.
-const STRAYED_M = 500;
+// A section knows only its two ends, so leaving the road shows as driving without getting nearer.
+const STRAYED_SHARE = 0.25;
+const STRAYED_RANGE_M = [500, 3000];
 const JITTER_M = 20;
 const SETTLED_AFTER_MS = 8000;
-const WIDEST_ENTRY_DEGREES = 80;
+const WIDEST_ENTRY_DEGREES = 100;
 
 /** Where and when the car went through a gate between two fixes, or null. */
 function crossing(gate, previous, position, widthM) {
@@ -67,7 +72,7 @@ function enter({ hazards, position, previous }) {
         )
             continue;
 
-        const entry = crossing(hazard, previous, position, GATE_M);
+        const entry = crossing(hazard, previous, position, ENTRY_GATE_M);
 
         if (entry)
             return {
@@ -75,6 +80,10 @@ function enter({ hazards, position, previous }) {
                 hasWarned: false,
                 hazard,
                 odometer: startOdometer(entry),
+                strayedM: clamp(
+                    STRAYED_SHARE * metresBetween(hazard, hazard.sectionEnd),
+                    ...STRAYED_RANGE_M,
+                ),
             };
     }
 
@@ -107,7 +116,7 @@ export function stepSection(openSection, input) {
     if (!section) return { announcements: [], section: null };
 
     const exitWidthM = Math.max(
-        GATE_M,
+        EXIT_GATE_M,
         GAP_GATE_SHARE * metresBetween(previous, position),
     );
     const exit = crossing(
@@ -117,25 +126,33 @@ export function stepSection(openSection, input) {
         exitWidthM,
     );
 
-    if (exit?.t > section.enteredAt) {
-        const hazards = input.hazards.filter(
-            ({ id }) => id !== section.hazard.id,
-        );
+    const others = {
+        ...input,
+        hazards: input.hazards.filter(({ id }) => id !== section.hazard.id),
+    };
+    const isChained =
+        metresBetween(position, section.hazard.sectionEnd) <=
+            CHAINED_WITHIN_M &&
+        openSection &&
+        enter(others);
 
+    if (exit?.t > section.enteredAt || isChained) {
         return {
-            announcements: [remark('section_end', measure(section, exit))],
-            section: stepSection(null, { hazards, position, previous: exit })
-                .section,
+            announcements: [
+                remark('section_end', measure(section, exit ?? position)),
+            ],
+            section: stepSection(null, others).section,
         };
     }
 
     const next = measure(section, position);
     const drivenM = next.odometer.totalM;
 
-    if (drivenM - next.nearest.drivenM >= STRAYED_M)
+    if (drivenM - next.nearest.drivenM >= next.strayedM)
         return { announcements: [], section: null };
 
     const isSurelyOver =
+        drivenM === next.nearest.drivenM &&
         position.t - next.enteredAt >= SETTLED_AFTER_MS &&
         isAverageOver({
             ...next,

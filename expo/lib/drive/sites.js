@@ -25,11 +25,12 @@ export function gatherSite(first, sightings) {
     return [...site].sort((a, b) => a.distanceM - b.distanceM);
 }
 
-/** What one phrase or one card says of the hazards at a site, given nearest first. */
+/** What one phrase or one card says of the hazards at a site. */
 export function summariseSite(hazards) {
     const [type, ...otherTypes] = HAZARD_TYPES.filter((each) =>
         hazards.some((hazard) => hazard.type === each),
     );
+    const limits = hazards.flatMap((hazard) => hazard.speedLimit ?? []);
     const named = [type, ...otherTypes].map((each) => CONTROL_OF_TYPE[each]);
 
     return {
@@ -39,8 +40,7 @@ export function summariseSite(hazards) {
         lanes: uniq(hazards.flatMap((hazard) => hazard.lanes ?? [])).sort(
             (a, b) => a - b,
         ),
-        limitKmh:
-            hazards.find((hazard) => hazard.speedLimit)?.speedLimit ?? null,
+        limitKmh: limits.length > 0 ? Math.min(...limits) : null,
         otherTypes,
         type,
     };

@@ -14,7 +14,8 @@ export function findSpeeding(points) {
     let slowedAt = null;
 
     for (const point of points) {
-        if (point.link !== 'step') open = null;
+        if (point.link !== 'step' || point.t - slowedAt?.t > HOLD_MS)
+            open = null;
 
         if (isOver(point)) {
             open ??= { first: point, peak: point };

@@ -6,12 +6,15 @@ import { MOVING_KMH, speedBetween, STANDING_BELOW_KMH } from './motion.js';
 import { STRIDE_M } from './odometer.js';
 
 const START_AFTER_MS = 20_000;
+const LEAVING_M = 20;
+const LEAVING_MS = 6000;
 const END_STANDING_MS = 5 * MINUTE_MS;
 const END_WITHOUT_FIX_MS = 30 * MINUTE_MS;
 
 export const IDLE_LOG = {
     isOpen: false,
     lastPointAt: null,
+    leavingSince: null,
     limitKey: '',
     runUp: [],
     stoppedAt: null,
@@ -56,11 +59,22 @@ function note(log, { announcements, limit, points, settings }) {
     return { log: { ...log, lastPointAt: t, limitKey }, records };
 }
 
-function whereStopped({ stoppedAt }, position) {
-    if (stoppedAt && metresBetween(stoppedAt, position) < STRIDE_M)
-        return stoppedAt;
+// A parked car's position strays now and then, so a stop ends only after some seconds on the move.
+function followStop({ leavingSince, stoppedAt }, position) {
+    if (stoppedAt) {
+        const awayM = metresBetween(stoppedAt, position);
+        const since = leavingSince ?? position.t;
 
-    return position.speedKmh < STANDING_BELOW_KMH ? position : null;
+        if (position.speedKmh < MOVING_KMH && awayM < STRIDE_M)
+            return { leavingSince: null, stoppedAt };
+        if (position.t - since < LEAVING_MS || awayM < LEAVING_M)
+            return { leavingSince: since, stoppedAt };
+    }
+
+    return {
+        leavingSince: null,
+        stoppedAt: position.speedKmh < STANDING_BELOW_KMH ? position : null,
+    };
 }
 
 function stepRunUp(log, input) {
@@ -109,6 +123,7 @@ export function expireLog(log, nowMs, settings) {
     const hasParked =
         settings.autoTrip &&
         log.stoppedAt &&
+        log.leavingSince === null &&
         nowMs - log.stoppedAt.t >= END_STANDING_MS;
 
     return log.isOpen &&
@@ -123,7 +138,7 @@ export function stepLog(previousLog, input) {
 
     if (expired.log.isOpen)
         return note(
-            { ...previousLog, stoppedAt: whereStopped(previousLog, position) },
+            { ...previousLog, ...followStop(previousLog, position) },
             input,
         );
 

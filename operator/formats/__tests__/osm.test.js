@@ -58,7 +58,7 @@ test('only relations give a direction, and only where they leave no doubt', () =
     ]);
 });
 
-test('an average-speed relation is one hazard from its start to its end, with a direction only from its road', () => {
+test('an average-speed relation is one hazard from its start to its end, entered along its road', () => {
     const section = relation(
         9,
         { device: DEVICE, from: SOUTH, section: 7, to: NORTH },
@@ -69,16 +69,26 @@ test('an average-speed relation is one hazard from its start to its end, with a 
     assert.deepEqual(
         readSample(
             { elements: [...NODES, section] },
-            'type lat direction bothDirections speedLimit sectionEnd',
+            'type lat direction speedLimit sectionEnd',
         ).rows,
-        [['average_speed', 51, null, true, 100, { lat: 51.002, lon: 10 }]],
+        [['average_speed', 51, 0, 100, { lat: 51.002, lon: 10 }]],
+    );
+    assert.deepEqual(
+        readSample({ elements: [...NODES, road, section] }, 'direction').rows,
+        [[90]],
     );
     assert.deepEqual(
         readSample(
-            { elements: [...NODES, road, section] },
+            {
+                elements: [
+                    ...NODES.slice(0, 2),
+                    node(NORTH, 51.1, 10),
+                    section,
+                ],
+            },
             'direction bothDirections',
         ).rows,
-        [[90, false]],
+        [[null, true]],
     );
 });
 

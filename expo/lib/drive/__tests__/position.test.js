@@ -192,3 +192,29 @@ for (const [what, phoneShiftMs, fixShiftMs] of [
         );
     });
 }
+
+test('a spoofed position is not believed for coming after minutes of jamming', async () => {
+    const car = newCar();
+    const phone = await startVirtualPhone({ hazards: [AIRPORT_CAMERA] });
+
+    await phone.drive([
+        ...car.drive(60, 1000),
+        ...spoofed(car.run(18, 520).slice(400)),
+        ...car.drive(60, 1000),
+    ]);
+
+    assert.deepEqual(said(phone, 'approach'), []);
+    assertNear((await endDrive(phone))[0].summary.distanceM, 4600, 0.02);
+});
+
+test('a stray position does not become a derived top speed', async () => {
+    const fixes = newCar()
+        .drive(50, 2000)
+        .map((fix) => ({ ...fix, heading: null, speedKmh: null }));
+    const phone = await startVirtualPhone();
+
+    fixes[60].lon += 0.001;
+    await phone.drive(fixes);
+
+    assertNear((await endDrive(phone))[0].summary.maxSpeedKmh, 50, 0.02);
+});

@@ -261,3 +261,12 @@ for (const [awayM, count] of [
         );
     });
 }
+
+test('a site with two limits is announced with the lower', async () => {
+    const phone = await drivePast(
+        [cameraAt(500, { speedLimit: 90 }), cameraAt(520)],
+        newCar().drive(50, 400),
+    );
+
+    assert.match(phone.spoken[0].text, /Limit 60\.$/);
+});

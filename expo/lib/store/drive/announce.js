@@ -3,7 +3,8 @@ import { wordAnnouncement } from '../../voice/phrases.js';
 import { selectVoiceLanguage } from '../device/device-slice.js';
 
 // The car drives on while a phrase waits its turn.
-function asOfNow(announcement, position) {
+function asOfNow(announcement, { signal, track: { position } }) {
+    if (announcement.stage === 'no_gps' && signal !== 'lost') return null;
     if (!announcement.hazards || position?.t === announcement.t)
         return announcement;
 
@@ -23,10 +24,7 @@ export function announce(subject) {
         if (!getState().settings.voice && announcement.stage !== 'test') return;
 
         function compose() {
-            const current = asOfNow(
-                announcement,
-                getState().drive.engine.track.position,
-            );
+            const current = asOfNow(announcement, getState().drive.engine);
             const language = selectVoiceLanguage(getState());
 
             return (

@@ -249,3 +249,29 @@ test('a deleted trip stays deleted after a restart', async () => {
         [],
     );
 });
+
+test('a stray fix does not prolong a parked trip, and creeping in a queue does not end one', async () => {
+    const car = newCar();
+    const phone = await startVirtualPhone();
+
+    await phone.drive([
+        ...car.drive(50, 500),
+        ...car.stand(170),
+        ...car.run(12, 7),
+        ...car.stand(298),
+        ...car.drive(50, 500),
+    ]);
+    assert.deepEqual(await loadTrips(phone), []);
+
+    await phone.drive(
+        car
+            .stand(305)
+            .map((fix, second) =>
+                second === 200 ? { ...fix, lon: fix.lon + 0.0007 } : fix,
+            ),
+    );
+    assert.deepEqual(
+        (await loadTrips(phone)).map(({ summary }) => summary.maxSpeedKmh),
+        [50],
+    );
+});
