@@ -63,6 +63,7 @@ export default [
         languageOptions: { ecmaVersion: 'latest', globals: globals.node },
         plugins: { import: importPlugin },
         rules: {
+            curly: ['error', 'multi-line'],
             eqeqeq: 'error',
             'import/named': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -53,8 +53,9 @@ export function createLocalMediaStore({ files, getCapBytes }) {
     function noteProtection(id, isProtected) {
         protectedIds[isProtected ? 'add' : 'delete'](id);
 
-        if (clips.has(id))
+        if (clips.has(id)) {
             clips.set(id, { ...clips.get(id), protected: isProtected });
+        }
     }
 
     // A new file is measured in a folder of its own, because listing all the others blocks JavaScript.
@@ -69,8 +70,9 @@ export function createLocalMediaStore({ files, getCapBytes }) {
     }
 
     async function readFolder() {
-        for (const { name } of await files.list(MARKS))
+        for (const { name } of await files.list(MARKS)) {
             protectedIds.add(name.replace(MARK_SUFFIX, ''));
+        }
 
         (await files.list(CLIPS)).forEach(note);
         await admitIncoming();

@@ -15,12 +15,14 @@ const ICON_BACKGROUND = '#07262B';
 const variantName = process.env.APP_ENV ?? 'production';
 const variant = VARIANTS[variantName];
 
-if (!variant)
+if (!variant) {
     throw new Error(
         `APP_ENV must be one of ${Object.keys(VARIANTS).join(', ')}.`,
     );
-if (process.env.EAS_BUILD && variantName !== 'development')
+}
+if (process.env.EAS_BUILD && variantName !== 'development') {
     readReleaseSettings(process.env);
+}
 
 const languages = readdirSync(join(__dirname, 'locales')).map((file) =>
     basename(file, '.json'),

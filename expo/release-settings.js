@@ -9,10 +9,11 @@ const SETTING_NAMES = [...REQUIRED, 'EXPO_PUBLIC_MAPBOX_TOKEN'];
 function readReleaseSettings(env) {
     const missing = REQUIRED.filter((name) => !env[name]);
 
-    if (missing.length > 0)
+    if (missing.length > 0) {
         throw new Error(
             `Farbeam needs ${missing.join(', ')}. See expo/.env.example.`,
         );
+    }
 
     return {
         firebase: {

@@ -5,8 +5,9 @@ export function countryOption() {
     const choices = `one of ${COUNTRIES.join(', ')}`;
 
     return new Option('--country <code>', choices).argParser((code) => {
-        if (!COUNTRIES.includes(code.toUpperCase()))
+        if (!COUNTRIES.includes(code.toUpperCase())) {
             throw new InvalidArgumentError(`Use ${choices}.`);
+        }
 
         return code.toUpperCase();
     });

@@ -39,10 +39,11 @@ async function* sheetLines({ db }) {
 async function saveSheet(services) {
     const draft = `${file}.part`;
 
-    if (existsSync(file))
+    if (existsSync(file)) {
         throw new Error(
             `${file} already exists and may hold corrections: name a new file.`,
         );
+    }
 
     try {
         await pipeline(sheetLines(services), createWriteStream(draft));

@@ -7,8 +7,9 @@ export function createProgress() {
     let last = {};
 
     return (stage, done, total) => {
-        if (stage === last.stage && Date.now() - last.at < LINE_EVERY_MS)
+        if (stage === last.stage && Date.now() - last.at < LINE_EVERY_MS) {
             return;
+        }
 
         const counts = [done, total].filter((count) => count !== undefined);
 

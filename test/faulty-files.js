@@ -21,11 +21,13 @@ export function createFaultyFiles({ contents, ...files }) {
 
             fault.isDead = isFatal;
 
-            if (name === 'write' && (isFatal || fault.isFull))
+            if (name === 'write' && (isFatal || fault.isFull)) {
                 await operation(path, argument.slice(0, argument.length / 2));
+            }
             if (isFatal) return new Promise(noop);
-            if (name === 'write' && fault.isFull)
+            if (name === 'write' && fault.isFull) {
                 throw new Error('No space left on device');
+            }
 
             return operation(path, argument);
         },

@@ -85,8 +85,9 @@ test('a clip protected while the cap is deleting older ones stays', async (t) =>
 test('saving beside 500 clips measures only the new file', async (t) => {
     const rig = createRig(500);
 
-    for (let index = 0; index < 500; index += 1)
+    for (let index = 0; index < 500; index += 1) {
         await rig.save(`clip-${index}`, 1);
+    }
 
     const { mock } = t.mock.method(rig.files, 'list');
 
@@ -162,35 +163,40 @@ async function checkStep(rig, { amount, killAfter, kind }) {
     const gone = others.filter(({ id }) => !find(id));
     const usedBytes = sumBy(after, (clip) => clip.sizeBytes);
 
-    for (const clip of others)
+    for (const clip of others) {
         assert.equal(
             find(clip.id)?.protected ?? false,
             clip.protected,
             'Protection is never lost.',
         );
+    }
 
-    for (const clip of gone)
+    for (const clip of gone) {
         assert.ok(
             isCapped &&
                 deletable.every(({ startedAt }) => startedAt > clip.startedAt),
             'The oldest goes first.',
         );
+    }
 
-    if (gone.length > 0)
+    if (gone.length > 0) {
         assert.ok(
             usedBytes + gone[0].sizeBytes > rig.capBytes,
             'No more goes than must.',
         );
-    if (kind === 'save' && killAfter > 0)
+    }
+    if (kind === 'save' && killAfter > 0) {
         assert.ok(find(newId), 'A half-saved clip is recovered.');
+    }
     if (!isComplete) return;
-    if (isCapped)
+    if (isCapped) {
         assert.ok(usedBytes <= rig.capBytes || deletable.length === 0);
-    else if (before.length > 0)
+    } else if (before.length > 0) {
         assert.equal(
             find(targetId)?.protected,
             { protect: true, unprotect: false }[kind],
         );
+    }
 }
 
 test('no order of saves, protections, deletions, cap changes and kills loses a clip that should stay', () =>

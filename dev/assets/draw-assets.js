@@ -59,5 +59,6 @@ const FILES = {
     'sounds/tone.wav': wav(0.6, twoNotes),
 };
 
-for (const [name, bytes] of Object.entries(FILES))
+for (const [name, bytes] of Object.entries(FILES)) {
     await writeFile(join(ASSETS, name), bytes);
+}

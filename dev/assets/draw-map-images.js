@@ -108,12 +108,15 @@ const IMAGES = {
     'track-start': disc({ glyph: await lucide('play'), tone: 'accent' }, 28),
 };
 
-for (const [type, look] of Object.entries(HAZARD_LOOKS))
+for (const [type, look] of Object.entries(HAZARD_LOOKS)) {
     IMAGES[kebabCase(type)] = disc(look);
-for (const digits of range(1, MAX_COUNT_DIGITS + 1))
+}
+for (const digits of range(1, MAX_COUNT_DIGITS + 1)) {
     IMAGES[`capsule-${digits}`] = capsule(digits);
-for (const character of '0123456789k')
+}
+for (const character of '0123456789k') {
     IMAGES[`digit-${character}`] = digit(character);
+}
 for (const [scheme, { muted }] of Object.entries(PALETTES)) {
     IMAGES[`one-way-${scheme}`] = wedges(muted, [0]);
     IMAGES[`two-way-${scheme}`] = wedges(muted, [0, 180]);

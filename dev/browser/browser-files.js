@@ -42,8 +42,9 @@ export function createBrowserFiles() {
             const blob =
                 content instanceof Blob ? content : new Blob([content]);
 
-            if (!blobUrls.has(blob))
+            if (!blobUrls.has(blob)) {
                 blobUrls.set(blob, URL.createObjectURL(blob));
+            }
 
             return blobUrls.get(blob);
         },

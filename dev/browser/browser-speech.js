@@ -18,8 +18,9 @@ export function createBrowserSpeech(clock) {
     async function say({ announcement, language, text }) {
         caption(text, announcement.stage);
 
-        if (clock.getRate() > 1 || speechSynthesis.getVoices().length === 0)
+        if (clock.getRate() > 1 || speechSynthesis.getVoices().length === 0) {
             return;
+        }
 
         await new Promise((resolve) => {
             speechSynthesis.speak(

@@ -9,10 +9,11 @@ const CHECK_EVERY_MS = 2000;
 function chooseNewPassword({ link, to }) {
     const password = prompt(`New password for ${to}`);
 
-    if (password)
+    if (password) {
         followResetLink(link, password).catch(() =>
             alert('The password was refused. Try a longer one.'),
         );
+    }
 }
 
 function Inbox({ server }) {
@@ -32,12 +33,13 @@ function Inbox({ server }) {
         return () => clearTimeout(timer);
     }, [round, server]);
 
-    if (codes.length + resets.length === 0)
+    if (codes.length + resets.length === 0) {
         return (
             <p>
                 Sign-in codes and password resets for any address arrive here.
             </p>
         );
+    }
 
     return (
         <ol aria-label="Inbox" tabIndex={0}>

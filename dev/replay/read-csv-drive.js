@@ -16,10 +16,11 @@ export function readCsvDrive(text) {
         REQUIRED.every((name) => new RegExp(`\\b${name}\\b`, 'i').test(line)),
     );
 
-    if (headerAt < 0)
+    if (headerAt < 0) {
         throw new Error(
             'The drive is neither GPX nor a UTF-8 table with time, lat and lon columns.',
         );
+    }
 
     const delimiter = /[,;\t|]/.exec(lines[headerAt])?.[0];
     const [header, ...rows] = Papa.parse(lines.slice(headerAt).join('\n'), {
@@ -35,10 +36,12 @@ export function readCsvDrive(text) {
         if (
             cells.every((each) => each === '') ||
             columnName(cell('time') ?? '') === 'time'
-        )
+        ) {
             return [];
-        if (cells.slice(columns.length).some(Boolean))
+        }
+        if (cells.slice(columns.length).some(Boolean)) {
             throw new Error(`${where} has more cells than the header.`);
+        }
 
         return {
             heading: cell('heading'),

@@ -9,10 +9,11 @@ function readTime({ time = '', where }) {
     const [, date, clock, zone = 'Z'] = ISO_TIME.exec(time) ?? [];
     const timeMs = Date.parse(`${date}T${clock?.replace(',', '.')}${zone}`);
 
-    if (Number.isNaN(timeMs))
+    if (Number.isNaN(timeMs)) {
         throw new Error(
             `${where}: the time "${time}" is not like 2027-01-04T08:00:00Z.`,
         );
+    }
 
     return timeMs;
 }
@@ -24,8 +25,9 @@ function readNumber(row, field) {
 
     const value = Number(text.replace(',', '.').replace('−', '-'));
 
-    if (!Number.isFinite(value))
+    if (!Number.isFinite(value)) {
         throw new Error(`${row.where}: "${text}" is not a number.`);
+    }
 
     return value;
 }
@@ -37,8 +39,9 @@ function toFix(row) {
     const t = readTime(row);
 
     if (lat === null || lon === null) return [];
-    if (Math.abs(lat) > 90 || Math.abs(lon) > 180)
+    if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
         throw new Error(`${row.where}: ${lat}, ${lon} is not a position.`);
+    }
 
     return {
         accuracyM: null,
@@ -59,8 +62,9 @@ export function readDrive(text) {
             : readCsvDrive(text)
     ).flatMap(toFix);
 
-    if (fixes.length === 0)
+    if (fixes.length === 0) {
         throw new Error('The drive holds no track points with a time.');
+    }
 
     return fixes;
 }

@@ -6,10 +6,11 @@ const LISTS = ['trk', 'trkseg', 'trkpt'];
 export function readGpxDrive(text) {
     const { err } = XMLValidator.validate(text.trimStart());
 
-    if (err)
+    if (err) {
         throw new Error(
             `The GPX file is broken at line ${err.line}: ${err.msg}`,
         );
+    }
 
     const { gpx } = new XMLParser({
         attributeNamePrefix: '',

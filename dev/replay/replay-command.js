@@ -21,8 +21,9 @@ function checked(schema, value, label) {
 function readHazards(text) {
     const list = JSON.parse(text);
 
-    if (!Array.isArray(list))
+    if (!Array.isArray(list)) {
         throw new Error('Expected a JSON array of hazards.');
+    }
 
     return list.map((hazard, index) =>
         checked(hazardSchema, hazard, `Hazard ${index + 1}: `),
@@ -51,8 +52,9 @@ function fromFile(name, read) {
     const path = userPath(name);
 
     return blaming(name, async () => {
-        if ((await stat(path)).size > MAX_FILE_MB * 1e6)
+        if ((await stat(path)).size > MAX_FILE_MB * 1e6) {
             throw new Error(`The file is over the limit of ${MAX_FILE_MB} MB.`);
+        }
 
         return read(new TextDecoder().decode(await readFile(path)));
     });

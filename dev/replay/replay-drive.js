@@ -56,8 +56,9 @@ export async function replayDrive({ fixes, hazards, settings }) {
     );
 
     // Every pack warns wherever its hazards lie; the empty ones keep any country from counting as missing.
-    for (const country of COUNTRIES)
+    for (const country of COUNTRIES) {
         await phone.install(country, country === COUNTRIES[0] ? shown : []);
+    }
 
     for (const [index, fix] of fixes.entries()) {
         const nextAt = fixes[index + 1]?.t;

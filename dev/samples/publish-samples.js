@@ -12,8 +12,9 @@ async function fillIfEmpty(services, country) {
 
     const batch = services.db.batch();
 
-    for (const hazard of buildSampleHazards(country, toIso(services.now())))
+    for (const hazard of buildSampleHazards(country, toIso(services.now()))) {
         batch.set(hazards.doc(hazard.id), hazard);
+    }
 
     await batch.commit();
     await publishCountry(services, country);

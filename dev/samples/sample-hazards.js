@@ -38,8 +38,9 @@ export function buildSampleHazards(country, nowIso) {
         if (
             countryAt(place) !== country ||
             fixes.some((fix) => metresBetween(fix, place) < CLEAR_OF_DRIVES_M)
-        )
+        ) {
             continue;
+        }
 
         hazards.push({
             ...place,

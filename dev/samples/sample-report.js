@@ -35,10 +35,11 @@ export async function placeSampleReport({ server, store, tools }, place) {
                 !selectLiveReports(store.getState()).some(
                     ({ id }) => id === hazardId,
                 )
-            )
+            ) {
                 throw new Error(
                     'The sample report did not reach the app. Is the phone offline?',
                 );
+            }
         },
         { delay: 500, retries: 20 },
     );

@@ -40,8 +40,9 @@ export function createDrivePlayer({ clock, device, getHome, onTeleport }) {
 
         if (
             !(metresBetween(parkedAt ?? getHome() ?? {}, fixes[0]) < TELEPORT_M)
-        )
+        ) {
             onTeleport();
+        }
 
         for (const [index, fix] of fixes.entries()) {
             const t = fix.t + shiftMs;

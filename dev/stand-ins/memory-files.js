@@ -6,8 +6,9 @@ export function createMemoryFiles(contents = new Map()) {
         [...contents.keys()].filter((name) => name.startsWith(`${folder}/`));
 
     async function move(from, to) {
-        if (!contents.has(from) || contents.has(to))
+        if (!contents.has(from) || contents.has(to)) {
             throw new Error(`Cannot move ${from} to ${to}.`);
+        }
 
         contents.set(to, contents.get(from)).delete(from);
     }

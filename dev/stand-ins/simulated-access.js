@@ -12,8 +12,9 @@ export function createSimulatedAccess(initial) {
         access,
         getAccess: async () => access.getState(),
         async requestAccess(name) {
-            if (access.getState()[name] === 'undetermined')
+            if (access.getState()[name] === 'undetermined') {
                 access.set({ [name]: 'granted' });
+            }
         },
     };
 }

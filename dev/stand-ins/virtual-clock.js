@@ -11,8 +11,9 @@ export function createVirtualClock(startMs) {
     function nextTimer(untilMs) {
         let next = null;
 
-        for (const timer of timers)
+        for (const timer of timers) {
             if (timer.at <= untilMs && !(next?.at <= timer.at)) next = timer;
+        }
 
         return next;
     }

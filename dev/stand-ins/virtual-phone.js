@@ -103,8 +103,9 @@ export async function startVirtualPhone({
     await loaded;
 
     if (hazards) await phone.install('RU', hazards);
-    if (settings || !store.getState().settings.region)
+    if (settings || !store.getState().settings.region) {
         store.dispatch(settingsChanged({ region: 'RU', ...settings }));
+    }
 
     await settle();
 

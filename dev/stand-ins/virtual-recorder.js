@@ -32,9 +32,9 @@ export function createVirtualRecorder({ clock, files }) {
                 end = noop;
                 cancelTimer();
 
-                if (!error && (await files.exists(name)))
+                if (!error && (await files.exists(name))) {
                     resolve(files.uri(name));
-                else reject(error ?? new Error('No video was recorded.'));
+                } else reject(error ?? new Error('No video was recorded.'));
             };
             growAfter(0);
         });

@@ -15,10 +15,11 @@ const EXCLUDE_DATA_FOLDER = `    do {
 /** Keeps trips and clips out of iCloud. expo-file-system has no call for it. */
 module.exports = function withBackupExclusion(config) {
     return withAppDelegate(config, (mod) => {
-        if (mod.modResults.language !== 'swift')
+        if (mod.modResults.language !== 'swift') {
             throw new Error(
                 'The backup exclusion needs an AppDelegate in Swift.',
             );
+        }
 
         mod.modResults.contents = CodeGenerator.mergeContents({
             anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,

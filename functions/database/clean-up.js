@@ -12,8 +12,9 @@ export async function cleanUp({ db, now }) {
     const expiredBy = (collection, timeMs) =>
         collection.where('expiresAtMs', '<=', timeMs);
 
-    for (const collection of [cells, codes, limits, receipts])
+    for (const collection of [cells, codes, limits, receipts]) {
         await deleteMatches(expiredBy(collection, now()));
+    }
 
     await drainQuery(
         expiredBy(reports, now() - REPORTS_LINGER_MS),

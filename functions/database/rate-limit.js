@@ -20,7 +20,7 @@ export async function readLimit(
     );
 
     return (batch) => {
-        if (usedAtMs.length >= times)
+        if (usedAtMs.length >= times) {
             throw new CallError(
                 'too-soon',
                 `The limit on ${name} is reached. Try again later.`,
@@ -28,6 +28,7 @@ export async function readLimit(
                     retryAfterMs: usedAtMs[0] + withinMs - nowMs,
                 },
             );
+        }
 
         writeIfUnchanged(batch, snapshot, {
             expiresAtMs: nowMs + withinMs,

@@ -11,28 +11,31 @@ function readInput(request, schema) {
     if (
         (request.rawBody?.length ?? request.get('Content-Length')) >
         MAX_BODY_BYTES
-    )
+    ) {
         throw new CallError(
             'too-large',
             `The body is over ${MAX_BODY_BYTES} bytes.`,
         );
+    }
 
     const parsed = schema.safeParse(
         request.method === 'GET' ? request.query : request.body || {},
     );
 
-    if (!parsed.success)
+    if (!parsed.success) {
         throw new CallError('invalid', explainIssues(parsed.error));
+    }
 
     return parsed.data;
 }
 
 function sendError(response, { code, message, retryAfterMs, status }) {
-    if (retryAfterMs)
+    if (retryAfterMs) {
         response.set(
             'Retry-After',
             String(Math.ceil(retryAfterMs / SECOND_MS)),
         );
+    }
 
     response.status(status).json({ error: { code, message } });
 }
@@ -47,13 +50,15 @@ export function serveCall(
 ) {
     return async (request, response) => {
         try {
-            if (request.method !== method)
+            if (request.method !== method) {
                 throw new CallError('wrong-method', `Use ${method}.`);
+            }
 
             const uid = await identifyCaller(request, auth);
 
-            if (needsAccount && !uid)
+            if (needsAccount && !uid) {
                 throw new CallError('unauthenticated', 'Sign in first.');
+            }
 
             const reply = await handle({
                 input: readInput(request, schema),

@@ -26,8 +26,9 @@ function idsThatDiffer(oldPack, newPack) {
     const ids = [];
 
     for (const [id, hazard] of hazardsOfOwnChunks(newPack, oldPack)) {
-        if (JSON.stringify(hazard) !== JSON.stringify(before.get(id)))
+        if (JSON.stringify(hazard) !== JSON.stringify(before.get(id))) {
             ids.push(id);
+        }
 
         before.delete(id);
     }

@@ -16,8 +16,9 @@ export function createGetPack({ db }) {
     const cacheByCountry = new Map();
 
     async function readReply(country, buildId, since) {
-        if (cacheByCountry.get(country)?.buildId !== buildId)
+        if (cacheByCountry.get(country)?.buildId !== buildId) {
             cacheByCountry.set(country, { buildId, replies: new Map() });
+        }
 
         const { replies } = cacheByCountry.get(country);
 
@@ -34,11 +35,12 @@ export function createGetPack({ db }) {
     async function findReply({ country, since }) {
         const build = (await countryDocument(db, country).get()).get('pack');
 
-        if (!build)
+        if (!build) {
             throw new CallError(
                 'not-found',
                 `No pack has been published for ${country}.`,
             );
+        }
 
         return readReply(
             country,

@@ -8,8 +8,9 @@ export async function againIfOvertaken(work) {
         try {
             return await work();
         } catch (error) {
-            if (!(error instanceof OvertakenError) || attempt === ATTEMPTS)
+            if (!(error instanceof OvertakenError) || attempt === ATTEMPTS) {
                 throw error;
+            }
         }
     }
 }

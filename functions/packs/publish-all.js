@@ -3,8 +3,9 @@ import { COUNTRIES } from '../shared/countries.js';
 import { publishCountry } from './publish-country.js';
 
 function logInvalid({ country, invalid }) {
-    for (const { id, reason } of invalid)
+    for (const { id, reason } of invalid) {
         logger.warn(`Hazard ${id} of ${country} is invalid: ${reason}`);
+    }
 }
 
 /** Publishes each changed country. One that fails is reported after the others have had their turn. */

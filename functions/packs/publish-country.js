@@ -85,8 +85,9 @@ async function publishOnce(db, country) {
     const lastVersion = standing.build?.version ?? 0;
 
     // A country that never had hazards gets no pack, so that the app does not call it ready.
-    if (lastVersion === 0 && hazards.length === 0)
+    if (lastVersion === 0 && hazards.length === 0) {
         return { changed: false, hazardCount: 0, invalid, version: 0 };
+    }
 
     const replies = buildReplies({
         country,

@@ -41,7 +41,8 @@ export async function readBuild(db, country, { buildId, sinceVersions }) {
 /** Spares the version before this one, which downloads may still be reading. */
 export async function sweepBuilds(db, country, version) {
     for (const build of await buildsCollection(db, country).listDocuments()) {
-        if (Number.parseInt(build.id, 10) < version - 1)
+        if (Number.parseInt(build.id, 10) < version - 1) {
             await db.recursiveDelete(build);
+        }
     }
 }

@@ -30,8 +30,9 @@ export async function writeJson(document, value) {
 export async function readBytes(document) {
     const { docs } = await document.collection('parts').get();
 
-    if (docs.length !== docs[0]?.get('count'))
+    if (docs.length !== docs[0]?.get('count')) {
         throw new OvertakenError(`Parts of ${document.path} are missing.`);
+    }
 
     return Buffer.concat(docs.map((part) => part.get('bytes')));
 }

@@ -26,6 +26,7 @@ export function readStoredHazard(document, country) {
 }
 
 export async function* streamStoredHazards(db, country) {
-    for await (const document of hazardsCollection(db, country).stream())
+    for await (const document of hazardsCollection(db, country).stream()) {
         yield readStoredHazard(document, country);
+    }
 }

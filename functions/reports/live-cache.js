@@ -62,8 +62,9 @@ export function createLiveCache({ db, now }, country) {
 
         takeIn(changes);
 
-        for (const [id, { report }] of entries)
+        for (const [id, { report }] of entries) {
             if (report.expiresAtMs <= forgetBeforeMs) entries.delete(id);
+        }
 
         view = createLiveView([...entries.values()], { asOfMs, isOff });
 

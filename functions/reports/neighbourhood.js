@@ -39,11 +39,12 @@ export async function readNeighbourhood({ db, now }, sighting) {
         add(batch, report) {
             const document = reports.doc();
 
-            for (const guard of guards)
+            for (const guard of guards) {
                 writeIfUnchanged(batch, guard, {
                     expiresAtMs: report.expiresAtMs,
                     lastReportId: document.id,
                 });
+            }
 
             batch.create(document, {
                 ...report,

@@ -27,18 +27,21 @@ export function createSubmitReport(services) {
         const createdAtMs = Math.min(Date.parse(createdAt), now());
         const expiresAtMs = createdAtMs + REPORT_LIFE_MS[type];
 
-        if (!country)
+        if (!country) {
             throw new CallError(
                 'uncovered',
                 'That position is outside the covered countries.',
             );
-        if (expiresAtMs <= now())
+        }
+        if (expiresAtMs <= now()) {
             throw new CallError('expired', 'The report has already expired.');
-        if (await areReportsOff(db, country))
+        }
+        if (await areReportsOff(db, country)) {
             throw new CallError(
                 'reports-off',
                 `Reports are switched off in ${country}.`,
             );
+        }
 
         return {
             ...CHANGE_STAMP,

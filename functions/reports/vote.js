@@ -23,20 +23,23 @@ export function createVote(services) {
         );
         const country = COUNTRIES.find((_, index) => candidates[index].exists);
 
-        if (!country)
+        if (!country) {
             throw new CallError('not-found', 'There is no such hazard.');
+        }
 
         recordVote(services, batch, { ...vote, country, source: 'official' });
     }
 
     function voteOnCommunity(batch, report, vote) {
-        if (report.get('uid') === vote.uid)
+        if (report.get('uid') === vote.uid) {
             throw new CallError(
                 'own-report',
                 'You cannot vote on your own report.',
             );
-        if (report.get('expiresAtMs') <= now())
+        }
+        if (report.get('expiresAtMs') <= now()) {
             throw new CallError('not-found', 'That report has expired.');
+        }
 
         voteOnReport(services, batch, report, vote);
     }
@@ -51,11 +54,12 @@ export function createVote(services) {
             );
 
             if (earlier.get('value') === vote.value) return report.exists;
-            if (earlier.exists)
+            if (earlier.exists) {
                 throw new CallError(
                     'already-voted',
                     'You have already voted on this hazard.',
                 );
+            }
 
             await ensureProfile(db, batch, uid);
 

@@ -104,8 +104,9 @@ export function hazardsWithin(bounds, { count, hazardAt, lats, lons }) {
     const hazards = [];
 
     for (let row = 0; row < count; row += 1) {
-        if (boundsContain(bounds, lats[row], lons[row]))
+        if (boundsContain(bounds, lats[row], lons[row])) {
             hazards.push(hazardAt(row));
+        }
     }
 
     return hazards;

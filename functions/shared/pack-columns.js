@@ -26,9 +26,10 @@ export function encodeNumbers(numbers) {
 export function numberAt(places, row) {
     let number = 0;
 
-    for (let place = 0; place < places.length; place += 1)
+    for (let place = 0; place < places.length; place += 1) {
         number =
             number * BASE + DIGIT_BY_CHAR_CODE[places[place].charCodeAt(row)];
+    }
 
     return number;
 }

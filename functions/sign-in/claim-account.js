@@ -13,10 +13,12 @@ async function findOrCreateUser(auth, address) {
                 : { phoneNumber: address },
         );
     } catch (error) {
-        if (error.code === 'auth/email-already-exists')
+        if (error.code === 'auth/email-already-exists') {
             return auth.getUserByEmail(address);
-        if (error.code === 'auth/phone-number-already-exists')
+        }
+        if (error.code === 'auth/phone-number-already-exists') {
             return auth.getUserByPhoneNumber(address);
+        }
 
         throw error;
     }

@@ -58,11 +58,12 @@ export function createRequestCode(services) {
     const { db, now } = services;
 
     async function handle({ input: { address, language }, request }) {
-        if (!channelsOf(services).includes(channelOf(address)))
+        if (!channelsOf(services).includes(channelOf(address))) {
             throw new CallError(
                 'invalid',
                 `This server sends no codes by ${channelOf(address)}.`,
             );
+        }
 
         const challenge = randomBytes(CHALLENGE_BYTES).toString('hex');
         const code = String(randomInt(10 ** CODE_DIGITS)).padStart(
@@ -107,8 +108,12 @@ export function createVerifyCode({ auth, db, now }) {
         return commitWithRetries(db, async (batch) => {
             const stored = await codeDocument(db, guess.challenge).get();
 
-            if (!stored.get('triesLeft') || stored.get('expiresAtMs') <= now())
+            if (
+                !stored.get('triesLeft') ||
+                stored.get('expiresAtMs') <= now()
+            ) {
                 return false;
+            }
 
             const isRight = stored.get('hash') === hashOf(guess);
 
@@ -121,11 +126,12 @@ export function createVerifyCode({ auth, db, now }) {
     }
 
     async function handle({ input }) {
-        if (!(await spendTry(input)))
+        if (!(await spendTry(input))) {
             throw new CallError(
                 'wrong-code',
                 'The code is wrong or no longer valid.',
             );
+        }
 
         return claimAccount(auth, input.address);
     }

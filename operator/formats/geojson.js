@@ -32,13 +32,14 @@ function toOverpassElements(points) {
             OSM_ID.exec(point.id) ?? [];
 
         for (const { rel, reltags, role } of membershipsOf(point)) {
-            if (!relations.has(rel))
+            if (!relations.has(rel)) {
                 relations.set(rel, {
                     id: rel,
                     members: [],
                     tags: reltags,
                     type: 'relation',
                 });
+            }
 
             relations.get(rel).members.push({ ref: id, role, type });
         }

@@ -47,10 +47,11 @@ export function readTags(tagSets) {
     ).join(';');
     const kinds = ENFORCEMENTS.filter(({ pattern }) => pattern.test(enforced));
 
-    if (kinds.length === 0 && enforced && !tagSets.some(isCamera))
+    if (kinds.length === 0 && enforced && !tagSets.some(isCamera)) {
         skip(
             `enforcement of ${quote(enforced)} is not a hazard that drivers are warned of`,
         );
+    }
 
     return {
         controls:

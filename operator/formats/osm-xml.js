@@ -37,8 +37,9 @@ export function readOsmXml(xml) {
         const { action, visible } = element.attributes;
 
         if (element.name === 'remark') answer.remark = element.text;
-        else if (action !== 'delete' && visible !== 'false')
+        else if (action !== 'delete' && visible !== 'false') {
             answer.elements.push(toOverpassElement(element));
+        }
     });
 
     return readOsm(answer);

@@ -27,9 +27,11 @@ function indexElements(elements) {
     for (const element of elements) {
         add(element);
 
-        for (const member of element.members ?? [])
-            if (isPlaced(member) || member.geometry)
+        for (const member of element.members ?? []) {
+            if (isPlaced(member) || member.geometry) {
                 add({ ...member, id: member.ref });
+            }
+        }
     }
 
     return index;
@@ -95,10 +97,11 @@ function toFields({ device, relations, section }) {
 
 /** Takes Overpass JSON. A device is one hazard however many relations name it, and so is a section. */
 export function readOsm({ elements, remark = '' }) {
-    if (/error/i.test(remark))
+    if (/error/i.test(remark)) {
         throw new Error(
             `Overpass cut this answer short, so download it again: ${quote(remark.trim())}.`,
         );
+    }
 
     const index = indexElements(elements);
     const relationsByDevice = new Map();
@@ -111,22 +114,25 @@ export function readOsm({ elements, remark = '' }) {
         if (
             type !== 'relation' ||
             !(tags.type === 'enforcement' || tags.enforcement)
-        )
+        ) {
             continue;
+        }
 
         const relation = resolveRelation(element, index);
         const section = isSection(relation) && relation;
 
-        if (section || relation.devices.length === 0)
+        if (section || relation.devices.length === 0) {
             relationEntries.push({ section, where });
+        }
 
         for (const device of relation.devices) {
             if (section) inSections.add(device);
-            else
+            else {
                 relationsByDevice.set(device, [
                     ...(relationsByDevice.get(device) ?? []),
                     relation,
                 ]);
+            }
         }
     }
 

@@ -62,8 +62,9 @@ export function readList(text, { country, dialect }) {
 
         const twin = taken.get(hazard.id);
 
-        if (twin && !isNamedByPlace)
+        if (twin && !isNamedByPlace) {
             skip(`its id ${quote(hazard.id)} repeats that of ${twin.where}`);
+        }
 
         if (twin) {
             twin.hazard.speedLimit = lowestLimit([

@@ -5,8 +5,9 @@ function decode(bytes, encoding) {
     try {
         return new TextDecoder(encoding, { fatal: true }).decode(bytes);
     } catch (error) {
-        if (error.code === 'ERR_ENCODING_NOT_SUPPORTED')
+        if (error.code === 'ERR_ENCODING_NOT_SUPPORTED') {
             throw new Error(`--encoding ${encoding} is not a known encoding.`);
+        }
 
         return null;
     }
@@ -16,10 +17,11 @@ export async function readText(path, encoding) {
     const file = await stat(path).catch(() => null);
 
     if (!file?.isFile()) throw new Error(`There is no file at ${path}.`);
-    if (file.size > MAX_FILE_MB * 1e6)
+    if (file.size > MAX_FILE_MB * 1e6) {
         throw new Error(
             `The file is larger than the limit of ${MAX_FILE_MB} MB.`,
         );
+    }
 
     const text = decode(await readFile(path), encoding);
 

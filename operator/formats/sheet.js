@@ -89,18 +89,20 @@ export function readSheet({ columns, rows }) {
         const { fingerprint, remove } = record;
         const fields = toPosition(record);
 
-        if (fingerprint && !FINGERPRINT.test(fingerprint))
+        if (fingerprint && !FINGERPRINT.test(fingerprint)) {
             skip(
                 'its fingerprint was altered: restore it, or clear it to apply the whole row',
             );
+        }
 
         for (const [field, column] of given) {
             // The export's apostrophe keeps a cell from being taken for a formula or a number.
-            if (!isBlank(record[column]))
+            if (!isBlank(record[column])) {
                 fields[field] = READERS[field](
                     record[column].replace(/^'/, ''),
                     field,
                 );
+            }
         }
 
         fields.mark = { fingerprint, isRemoved: toBoolean(remove, 'remove') };

@@ -57,10 +57,12 @@ export function speedcamColumns({ columns, rows }) {
 }
 
 function detectDialect(columns, heading) {
-    if (columns.includes('distance') && columns.includes('angle'))
+    if (columns.includes('distance') && columns.includes('angle')) {
         return 'pocketgis';
-    if (columns.includes('idx') && /\/\/\s*openspeedcam/i.test(heading))
+    }
+    if (columns.includes('idx') && /\/\/\s*openspeedcam/i.test(heading)) {
         return 'navitel';
+    }
 
     throw new Error(
         'This SpeedCam file does not say whose dialect it is, and their directions are opposite: add --dialect igo, --dialect navitel or --dialect pocketgis.',
@@ -76,8 +78,9 @@ function readDirection(record, turnDegrees) {
         degrees === null ||
         degrees < 0 ||
         degrees > 360
-    )
+    ) {
         return {};
+    }
 
     return {
         bothDirections: ways === TWO_WAYS,
@@ -109,8 +112,9 @@ export function readSpeedcam(
             );
 
         if (notHazard) skip(`${notHazard} is not a hazard`);
-        if (values.length <= columns.indexOf('dirtype'))
+        if (values.length <= columns.indexOf('dirtype')) {
             skip('it is cut off before DIRTYPE');
+        }
 
         return {
             controls: controls && union(controls, controlsIn(comment)),

@@ -74,10 +74,12 @@ function parseRows(text) {
             const cells = tidy(data);
             const lineCount = data.join('').split('\n').length;
 
-            if (errors.length > 0 && lineCount > 1)
+            if (errors.length > 0 && lineCount > 1) {
                 throw new Error(`A quote on line ${line} is never closed.`);
-            if (cells.some(Boolean))
+            }
+            if (cells.some(Boolean)) {
                 rows.push({ cells, where: `line ${line}` });
+            }
 
             line += lineCount;
         },
@@ -88,8 +90,9 @@ function parseRows(text) {
 
 /** A spreadsheet's table need not start in its first column. */
 function dropMargin(rows) {
-    while (rows.length > 0 && rows.every(({ cells }) => cells[0] === ''))
+    while (rows.length > 0 && rows.every(({ cells }) => cells[0] === '')) {
         for (const { cells } of rows) cells.shift();
+    }
 }
 
 // A spreadsheet's errors, such as #REF!, are broken rows and no comments.
@@ -142,8 +145,9 @@ export function toRecord(columns, cells) {
     if (
         cells.length > columns.length &&
         cells.slice(columns.length).some(Boolean)
-    )
+    ) {
         skip('it has more cells than the table has columns');
+    }
 
     columns.forEach((name, index) => (record[name] = cells[index] ?? ''));
 

@@ -32,10 +32,12 @@ export function readKml(xml) {
             (point && textOf(point, 'coordinates'))?.split(/\s*,\s*/) ?? [];
         const details = textsOf(placemark, ['name', 'description']);
 
-        for (const data of findAll(placemark, 'Data'))
+        for (const data of findAll(placemark, 'Data')) {
             details[data.attributes.name] = textOf(data, 'value');
-        for (const data of findAll(placemark, 'SimpleData'))
+        }
+        for (const data of findAll(placemark, 'SimpleData')) {
             details[data.attributes.name] = data.text;
+        }
 
         return { details, lat, lon };
     });

@@ -37,12 +37,14 @@ export function createHazardStore(db, country, onRound) {
         await inRounds('Comparing', ids, async (round) => {
             for (const document of await db.getAll(
                 ...round.map((id) => collection.doc(id)),
-            ))
-                if (document.exists)
+            )) {
+                if (document.exists) {
                     hazards.set(
                         document.id,
                         readStoredHazard(document, country).hazard,
                     );
+                }
+            }
         });
 
         return hazards;

@@ -42,8 +42,9 @@ function createRecords(db, country, renew) {
             for (const document of await collection.listDocuments()) {
                 await renew();
 
-                if (!ids.includes(document.id))
+                if (!ids.includes(document.id)) {
                     await db.recursiveDelete(document);
+                }
             }
         },
         async read(id) {
@@ -68,14 +69,16 @@ async function carryOut({ changes, record }, { hazards, name, records, turn }) {
         await hazards.write(changes);
     }
 
-    if (record)
+    if (record) {
         lists = [
             ...lists.filter((list) => list.name !== name),
             { name, recordId: await records.add(record) },
         ];
+    }
 
-    if (record || changes.length > 0)
+    if (record || changes.length > 0) {
         await turn.save({ journalId: null, lists });
+    }
 
     await records.keepOnly(lists.map(({ recordId }) => recordId));
 }
@@ -101,8 +104,9 @@ export function importList(
             await turn.save({ journalId: null });
         }
 
-        for (const known of list.isExport ? [] : turn.state.lists)
+        for (const known of list.isExport ? [] : turn.state.lists) {
             recordByList.set(known.name, await records.read(known.recordId));
+        }
 
         const storedCount = await hazards.count();
         const plan = await (list.isExport ? planCorrections : planList)(list, {

@@ -31,8 +31,9 @@ export async function withImportTurn({ db, now }, { country, progress }, work) {
                 state.holder &&
                 snapshot.readTime.toMillis() - snapshot.updateTime.toMillis() <
                     DEAD_AFTER_MS
-            )
+            ) {
                 return null;
+            }
 
             transaction.set(document, { ...state, holder });
 
@@ -42,10 +43,11 @@ export async function withImportTurn({ db, now }, { country, progress }, work) {
 
     function update(fields) {
         return db.runTransaction(async (transaction) => {
-            if ((await transaction.get(document)).get('holder') !== holder)
+            if ((await transaction.get(document)).get('holder') !== holder) {
                 throw new Error(
                     `Another import of ${country} took over while this one stood still: run it again.`,
                 );
+            }
 
             transaction.update(document, fields);
         });

@@ -24,10 +24,11 @@ export function mergeHazard(
     { said, saidElsewhere = said, says, stored },
     nowIso,
 ) {
-    if (!stored)
+    if (!stored) {
         return said
             ? { isKept: Boolean(says) }
             : { hazard: asNew(says, nowIso) };
+    }
 
     const corrected = said
         ? intersection(
@@ -36,8 +37,9 @@ export function mergeHazard(
           )
         : [];
 
-    if (!says)
+    if (!says) {
         return corrected.length > 0 ? { hazard: stored, isKept: true } : {};
+    }
 
     const revised = factsThatDiffer(said ?? stored, says);
     const taken = difference(revised, corrected);

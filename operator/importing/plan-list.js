@@ -59,9 +59,9 @@ export async function planList(list, { name, nowIso, readHazards, records }) {
             ? { hazard: withFields(stored, says, list.givenFields, nowIso) }
             : mergeHazard({ said, saidElsewhere, says, stored }, nowIso);
 
-        if (hazard !== stored)
+        if (hazard !== stored) {
             changes.push({ after: hazard, before: stored, id });
-        else if (!says) record.dropped.push(said);
+        } else if (!says) record.dropped.push(said);
 
         if (isCorrection || (stored && !said)) record.borrowedIds.push(id);
         if (isKept) kept += 1;

@@ -11,8 +11,9 @@ export function driveApp(page) {
         if (
             ['error', 'warning'].includes(message.type()) &&
             !/Failed to load resource|GL Driver Message/.test(message.text())
-        )
+        ) {
             problems.push(message.text());
+        }
     });
 
     async function open() {

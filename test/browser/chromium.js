@@ -11,10 +11,11 @@ export function findChromium() {
         process.env.CHROMIUM_PATH ??
         onPath.find((candidate) => existsSync(candidate));
 
-    if (!path)
+    if (!path) {
         throw new Error(
             'Chromium is missing: install it, or set CHROMIUM_PATH to its program.',
         );
+    }
 
     return path;
 }

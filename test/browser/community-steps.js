@@ -18,8 +18,9 @@ export function newCredentials() {
 
 /** Fills in the form on Account, by field name, and sends it. */
 export async function submitForm({ byId }, values) {
-    for (const [name, value] of Object.entries(values))
+    for (const [name, value] of Object.entries(values)) {
         await byId(`account-${name}`).fill(value);
+    }
 
     await byId('account-submit-button').click();
 }

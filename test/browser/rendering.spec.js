@@ -15,11 +15,11 @@ function watchRenders() {
             child && fiber.child !== fiber.alternate?.child;
             child = child.sibling
         ) {
-            if (child.flags & PERFORMED_WORK)
+            if (child.flags & PERFORMED_WORK) {
                 window.rendered.add(
                     (child.type.type ?? child.type.render ?? child.type).name,
                 );
-            else visit(child);
+            } else visit(child);
         }
     }
 

@@ -30,8 +30,9 @@ function findLayoutFaults(leastTargetPoints) {
         if (
             isShown(control) &&
             Math.round(Math.min(height, width)) < leastPoints
-        )
+        ) {
             faults.push(`small target: ${nameOf(control)}`);
+        }
     }
 
     const texts = document.createTreeWalker(
@@ -57,14 +58,16 @@ function findLayoutFaults(leastTargetPoints) {
             );
             const { left, right } = range.getBoundingClientRect();
 
-            if (others.some(({ top }) => top > first.top + 1))
+            if (others.some(({ top }) => top > first.top + 1)) {
                 faults.push(`broken word: ${word}`);
+            }
             if (
                 overflowX === 'hidden' &&
                 right > 0 &&
                 (right > box.right + 1 || left < box.left - 1)
-            )
+            ) {
                 faults.push(`clipped: ${word}`);
+            }
         }
     }
 

@@ -47,7 +47,7 @@ for (const options of LOOKS) {
                 await page.waitForTimeout(SETTLE_MS);
                 count += 1;
 
-                if (SCREENSHOTS)
+                if (SCREENSHOTS) {
                     await page.screenshot({
                         path: join(
                             SCREENSHOTS,
@@ -55,6 +55,7 @@ for (const options of LOOKS) {
                             `${String(count).padStart(2, '0')}-${name}.png`,
                         ),
                     });
+                }
 
                 faults.push(
                     ...(await auditScreen(page)).map(
@@ -64,8 +65,9 @@ for (const options of LOOKS) {
             }
 
             async function press(...testIds) {
-                for (const testId of testIds)
+                for (const testId of testIds) {
                     await app.byId(testId).first().click();
+                }
             }
 
             test.slow();

@@ -80,8 +80,9 @@ test('check 5: 68 for 5 s at limit 60 and tolerance 5 is one event, red on the m
     await app.start();
     await app.goTo('settings');
 
-    for (let press = 0; press < 5; press += 1)
+    for (let press = 0; press < 5; press += 1) {
         await app.byId('setting-tolerance-kmh-increase').click();
+    }
 
     await app.drive(speedPastCamera());
     await parkAndOpenTrip(app);

@@ -26,8 +26,9 @@ export function withWebApp(work) {
     return withEmulators(async ({ env, signal }) => {
         const [build] = await Promise.all([building, publishSamples(env)]);
 
-        if (build.failed)
+        if (build.failed) {
             throw new Error(`The web build failed:\n${build.all}`);
+        }
 
         const server = express()
             .use(express.static(WEB_FOLDER))

@@ -5,8 +5,9 @@ import { withEmulators } from './start-emulators.js';
 await runCommand(async () => {
     const command = process.argv.slice(2).join(' ');
 
-    if (!command)
+    if (!command) {
         throw new Error('Name a command: npm run emulators:exec -- "COMMAND".');
+    }
 
     const { exitCode } = await withEmulators(({ env, signal }) =>
         execa(command, {

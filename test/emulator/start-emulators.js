@@ -21,8 +21,9 @@ const PORT_NAMES = [
 async function pickFreePorts() {
     const ports = {};
 
-    for (const name of PORT_NAMES)
+    for (const name of PORT_NAMES) {
         ports[name] = await getPort({ host: LOOPBACK });
+    }
 
     return ports;
 }
@@ -77,8 +78,9 @@ export async function withEmulators(
     ];
 
     if (dataFolder) flags.push('--export-on-exit', dataFolder);
-    if (dataFolder && existsSync(dataFolder))
+    if (dataFolder && existsSync(dataFolder)) {
         flags.push('--import', dataFolder);
+    }
 
     // Detached, so that Ctrl-C reaches the CLI once, from here: a second signal leaves Java running.
     const cli = execa('firebase', ['emulators:start', ...flags], {
@@ -92,16 +94,19 @@ export async function withEmulators(
     });
     const interruption = new AbortController();
 
-    for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM'])
+    for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
         process.on(signal, () => interruption.abort());
+    }
 
     try {
         const greeting = await untilReady(cli);
 
-        if (greeting.includes('Failed to load function'))
+        if (greeting.includes('Failed to load function')) {
             throw new Error(`The functions did not load:\n${greeting}`);
-        if (interruption.signal.aborted)
+        }
+        if (interruption.signal.aborted) {
             throw new Error('Stopped while the emulators were starting.');
+        }
 
         return await work({
             env: {

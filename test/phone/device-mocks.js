@@ -42,10 +42,11 @@ jest.mock('expo-location', () => ({
     }),
     hasServicesEnabledAsync: async () => true,
     async startLocationUpdatesAsync(name, options) {
-        if (mockIsAndroid() && !mockIsActive())
+        if (mockIsAndroid() && !mockIsActive()) {
             throw new Error(
                 'Foreground service cannot be started from the background',
             );
+        }
 
         mockDevice.taskOptions = options;
     },
@@ -81,8 +82,9 @@ jest.mock('expo-audio', () => ({
         playsInSilentMode,
         shouldPlayInBackground,
     }) {
-        if (!playsInSilentMode || !shouldPlayInBackground)
+        if (!playsInSilentMode || !shouldPlayInBackground) {
             throw new Error('This mode would be silent in the background');
+        }
 
         mockDevice.audioCalls.push(
             allowsRecording

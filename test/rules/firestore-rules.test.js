@@ -109,8 +109,9 @@ test('a display name keeps to its limits, on create and on update', async () => 
             ' padded',
             'two\nlines',
             'turned\u202Eround',
-        ])
+        ]) {
             await assertFails(profile.set({ displayName }, { merge: true }));
+        }
     }
 });
 

@@ -128,8 +128,9 @@ test('deleting an account leaves its reports, votes and feedback with no link to
 
     const stored = JSON.stringify(await server.dump());
 
-    for (const trace of [leaver.uid, 'Leaver', FEEDBACK.contact])
+    for (const trace of [leaver.uid, 'Leaver', FEEDBACK.contact]) {
         assert.ok(!stored.includes(trace), trace);
+    }
 
     assert.ok(stored.includes(FEEDBACK.message));
     assert.deepEqual(

@@ -167,11 +167,12 @@ test('bad calls get a clear refusal and store nothing', async (t) => {
                 aged(driver),
                 deleted,
                 ...(needsAccount ? [{}] : []),
-            ])
+            ]) {
                 assert.equal(
                     await outcome(good, caller),
                     '401 unauthenticated',
                 );
+            }
 
             if (method === 'post') {
                 assert.equal(await outcome([good], driver), '400 invalid');

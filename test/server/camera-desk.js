@@ -29,8 +29,9 @@ export function speedcamList(rows, { lon = 37 } = {}) {
 
 /** The operator's means for Russia, in an empty project of the test's own on the emulator. */
 export async function openCameraDesk(context) {
-    if (!process.env.FIRESTORE_EMULATOR_HOST)
+    if (!process.env.FIRESTORE_EMULATOR_HOST) {
         throw new Error('Run this through "npm run test:server".');
+    }
 
     const projectId = `demo-${randomUUID().slice(0, 8)}`;
     const db = new Firestore({ projectId });

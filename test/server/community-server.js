@@ -11,8 +11,9 @@ import { FRESH_FOR_MS } from '../../functions/reports/live-cache.js';
 import { toIso } from '../../functions/shared/time.js';
 import { LOOPBACK } from '../emulator/project.js';
 
-if (!process.env.FIRESTORE_EMULATOR_HOST)
+if (!process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error('Run this through "npm run test:server".');
+}
 
 export const NOON_MS = Date.parse('2027-01-06T12:00:00Z');
 export const SPOT = SAMPLE_ORIGINS.KZ;
@@ -48,8 +49,9 @@ export function connectApart() {
 export async function listen(handlers) {
     const app = express().use(express.json({ limit: '32mb' }));
 
-    for (const [name, handler] of Object.entries(handlers))
+    for (const [name, handler] of Object.entries(handlers)) {
         app.all(`/${name}`, handler);
+    }
 
     const server = app.listen(0, LOOPBACK);
 

@@ -158,11 +158,12 @@ for (const seed of [1, 2, 3]) {
             requestLost: lost,
         };
 
-        for (const index of range(4))
+        for (const index of range(4)) {
             await server.report(
                 await createDriver(),
                 movePoint(SPOT, 90, (index + 1) * 1000),
             );
+        }
 
         await world.wait(1);
         world.network = (send) => random.pick(Object.values(fates))(send);
@@ -185,8 +186,9 @@ for (const seed of [1, 2, 3]) {
         while (
             world.phone.select(selectQueuedItems).length > 0 &&
             world.clock.now() < NOON_MS + HOUR_MS
-        )
+        ) {
             await world.wait(10);
+        }
 
         const stored = async (collection, field) =>
             (await server.db.collection(collection).get()).docs

@@ -53,11 +53,12 @@ test('getPack sends the changes since a version, gzipped as they were built', as
     assert.deepEqual(await changesSince(3), [3, [], []]);
     assert.deepEqual(await getPack({ since: 4 }), await getPack());
 
-    for (const response of [await request(), await request({ since: 1 })])
+    for (const response of [await request(), await request({ since: 1 })]) {
         assert.equal(
             Number(response.headers.get('Content-Length')),
             gzipJson(await response.json()).length,
         );
+    }
 });
 
 test('downloads during publishing are each one whole version, and a version too old gets the whole pack', async (context) => {

@@ -71,15 +71,17 @@ test('codes differ, and neither they nor their addresses are stored', async (t) 
     const server = await startServer(t);
     const answers = [];
 
-    for (const address of range(4).map(newEmail))
+    for (const address of range(4).map(newEmail)) {
         answers.push(await askFor(server, address));
+    }
 
     const stored = JSON.stringify(await server.dump());
 
     assert.ok(uniq(answers.map(({ code }) => code)).length > 1);
 
-    for (const secret of answers.flatMap(Object.values))
+    for (const secret of answers.flatMap(Object.values)) {
         assert.doesNotMatch(stored, new RegExp(`\\b${secret}\\b`));
+    }
 });
 
 test('a code works once, even when sent many times at once', async (t) => {
@@ -141,8 +143,9 @@ test('sends are limited for an address, and for a network', async (t) => {
     );
     assert.equal(server.inbox.length, 3);
 
-    for (const other of range(18).map(newEmail))
+    for (const other of range(18).map(newEmail)) {
         await server.post('requestCode', { address: other });
+    }
 
     assert.equal(server.inbox.length, 20);
 });

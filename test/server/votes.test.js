@@ -43,8 +43,9 @@ test('each confirmation adds an hour to the report and a point to its reporter',
 test('three more dismissals than confirmations hide a report, which costs two points once', async (t) => {
     const { hazardId, rating, server, voteAnew } = await startWithReport(t);
 
-    for (const value of ['confirm', 'dismiss', 'dismiss', 'dismiss'])
+    for (const value of ['confirm', 'dismiss', 'dismiss', 'dismiss']) {
         await voteAnew(value);
+    }
 
     const shown = await server.poll();
 
@@ -64,8 +65,9 @@ test('three more dismissals than confirmations hide a report, which costs two po
 test('a late confirmation brings a hidden report and its points back', async (t) => {
     const { rating, server, voteAnew } = await startWithReport(t);
 
-    for (const value of ['dismiss', 'dismiss', 'dismiss', 'confirm'])
+    for (const value of ['dismiss', 'dismiss', 'dismiss', 'confirm']) {
         await voteAnew(value);
+    }
 
     assert.equal((await server.poll()).reports.length, 1);
     assert.equal(await rating(), 2);
@@ -103,8 +105,9 @@ test('votes on an official hazard are kept for the staff and leave it as it is',
 
     await document.set(camera);
 
-    for (const driver of await createDrivers(4))
+    for (const driver of await createDrivers(4)) {
         await server.vote(driver, 'camera', 'dismiss');
+    }
 
     const { docs } = await server.db.collection('votes').get();
 

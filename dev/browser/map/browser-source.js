@@ -10,8 +10,9 @@ export function BrowserSource({ data, id, layers, onPress }) {
 
     // Sources last as long as their map, which takes them along when it is removed.
     useEffect(() => {
-        if (!map.getSource(id))
+        if (!map.getSource(id)) {
             map.addSource(id, { data: featureCollection([]), type: 'geojson' });
+        }
 
         for (const layer of layers) {
             if (map.getLayer(layer.id)) map.removeLayer(layer.id);
@@ -34,8 +35,9 @@ export function BrowserSource({ data, id, layers, onPress }) {
                 { layers: layers.map((layer) => layer.id) },
             );
 
-            if (features.length > 0)
+            if (features.length > 0) {
                 onPress(features, { lat: lngLat.lat, lon: lngLat.lng });
+            }
         }).unsubscribe;
     }, [layers, map, onPress]);
 

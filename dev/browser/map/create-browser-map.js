@@ -14,16 +14,18 @@ function toPlace(lngLat) {
 function watchLongPress(map, onLongPress) {
     let timer;
 
-    for (const name of ['mousedown', 'touchstart'])
+    for (const name of ['mousedown', 'touchstart']) {
         map.on(name, ({ lngLat, points = [] }) => {
             clearTimeout(timer);
 
-            if (points.length < 2)
+            if (points.length < 2) {
                 timer = setTimeout(
                     () => onLongPress(toPlace(lngLat)),
                     LONG_PRESS_MS,
                 );
+            }
         });
+    }
 
     for (const name of [
         'dragstart',
@@ -32,14 +34,15 @@ function watchLongPress(map, onLongPress) {
         'remove',
         'touchcancel',
         'touchend',
-    ])
+    ]) {
         map.on(name, () => clearTimeout(timer));
+    }
 }
 
 export function moveMap(map, { bounds, lat, lon, zoom }, duration) {
-    if (bounds)
+    if (bounds) {
         map.fitBounds(bounds, { duration, linear: true, padding: FIT_PADDING });
-    else map.easeTo({ center: [lon, lat], duration, zoom });
+    } else map.easeTo({ center: [lon, lat], duration, zoom });
 }
 
 /** Settles to a maplibre map that is ready for sources. */

@@ -82,8 +82,9 @@ test(
                 ).warned;
             const before = await warnedOn(fixes);
 
-            for (const seed of [1, 2, 3])
+            for (const seed of [1, 2, 3]) {
                 await commute(phone, withNoise(fixes, createRandom(seed), 5));
+            }
 
             assert.equal(await warnedOn(fixes), before);
         }

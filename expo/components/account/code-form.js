@@ -68,8 +68,9 @@ function CodeStep({ address, challenge, onAskAgain }) {
 export function CodeForm() {
     const [{ address, challenge }, setRequest] = useState({});
 
-    if (!challenge)
+    if (!challenge) {
         return <AddressStep address={address} onSent={setRequest} />;
+    }
 
     return (
         <CodeStep

@@ -34,8 +34,9 @@ function WaysOut() {
                 body: t('deletion.body'),
                 title: t('deletion.title'),
             })
-        )
+        ) {
             await deleting.run(() => dispatch(deleteAccount()));
+        }
     }
 
     return (

@@ -18,7 +18,7 @@ export function ResetForm() {
         setSentTo(email);
     }
 
-    if (sentTo)
+    if (sentTo) {
         return (
             <Banner
                 glyph={MailCheck}
@@ -27,6 +27,7 @@ export function ResetForm() {
                 tone="accent"
             />
         );
+    }
 
     return (
         <>

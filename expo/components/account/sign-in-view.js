@@ -26,7 +26,7 @@ function OtherWays({ onChoose, way }) {
     const { t } = useTranslation('account');
     const canSendCodes = useSelector(selectCodeChannels).length > 0;
 
-    if (way !== 'password')
+    if (way !== 'password') {
         return (
             <Button
                 label={t('back')}
@@ -35,6 +35,7 @@ function OtherWays({ onChoose, way }) {
                 variant="quiet"
             />
         );
+    }
 
     return (
         <View className="gap-2">

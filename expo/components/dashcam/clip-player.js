@@ -29,7 +29,7 @@ function Playback({ uri }) {
         if (!isShown) player.pause();
     }, [isShown, player]);
 
-    if (status === 'error')
+    if (status === 'error') {
         return (
             <View
                 className="flex-1 items-center justify-center gap-2 p-4"
@@ -42,6 +42,7 @@ function Playback({ uri }) {
                 </Text>
             </View>
         );
+    }
 
     return (
         <VideoView

@@ -110,7 +110,7 @@ export default function ClipScreen({ route }) {
         selectClipById(state, route.params.clipId),
     );
 
-    if (!clip)
+    if (!clip) {
         return (
             <Screen
                 isPushed
@@ -128,6 +128,7 @@ export default function ClipScreen({ route }) {
                 </ScreenScroll>
             </Screen>
         );
+    }
 
     return (
         <Screen

@@ -24,7 +24,7 @@ export function RecordingControls() {
     const isRecording = useSelector(selectIsRecording);
     const isKept = useSelector(selectIsKept);
 
-    if (!isWanted)
+    if (!isWanted) {
         return (
             <Button
                 glyph={CircleDot}
@@ -34,6 +34,7 @@ export function RecordingControls() {
                 testID="dashcam-record-button"
             />
         );
+    }
 
     return (
         <View className="flex-row gap-2">

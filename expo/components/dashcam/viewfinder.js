@@ -43,8 +43,9 @@ export function Viewfinder() {
         let isCurrent = isClear;
 
         slot.current.measure((x, y, width, height, left, top) => {
-            if (isCurrent && width > 0 && height > 0)
+            if (isCurrent && width > 0 && height > 0) {
                 placePreview({ height, left, top, width });
+            }
         });
 
         return () => {

@@ -40,12 +40,13 @@ export function Row({
         </>
     );
 
-    if (!props.onPress)
+    if (!props.onPress) {
         return (
             <View className={LAYOUT} {...props}>
                 {content}
             </View>
         );
+    }
 
     return (
         <Pressable

@@ -22,8 +22,9 @@ export function useLocationRemedy() {
                     level === 'whileUsing' ? 'background' : 'foreground',
                 ),
             )) === level
-        )
+        ) {
             setFruitlessLevel(level);
+        }
     }
 
     return {

@@ -128,8 +128,9 @@ function ReportSteps({ onClose }) {
     const problem = obstacle ?? refusal;
 
     if (itemId) return <ReportOutcome itemId={itemId} onClose={onClose} />;
-    if (obstacle === 'unauthenticated')
+    if (obstacle === 'unauthenticated') {
         return <SignInPrompt onClose={onClose} />;
+    }
 
     return (
         <>

@@ -40,10 +40,11 @@ export function HazardSource({
     useEffect(() => {
         let isWanted = true;
 
-        if (isShown)
+        if (isShown) {
             loader
                 .markersIn(viewArea(camera, size), shownTypes, looseHazards)
                 .then((markers) => isWanted && setFeatures(markers));
+        }
 
         return () => void (isWanted = false);
     }, [camera, isShown, loader, looseHazards, packs, shownTypes, size]);

@@ -26,13 +26,14 @@ function FollowButton({ camera }) {
     function follow() {
         camera.startFollowing();
 
-        if (!hasPosition)
+        if (!hasPosition) {
             dispatch(
                 messageShown({
                     key: `map:noPosition.${signal === 'off' ? 'off' : 'waiting'}`,
                     tone: 'warning',
                 }),
             );
+        }
     }
 
     return (

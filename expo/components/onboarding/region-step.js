@@ -20,12 +20,13 @@ export function RegionStep({ progress }) {
 
     function choose(country) {
         // "Road hazards only" must not outlive the country that offered it.
-        if (country !== region)
+        if (country !== region) {
             dispatch(
                 settingsChanged(
                     settingsSchema.pick({ enabledTypes: true }).parse({}),
                 ),
             );
+        }
 
         setRegion(country);
     }

@@ -34,7 +34,7 @@ function OwnStanding({ own }) {
     const formats = useFormats();
     const navigation = useNavigation();
 
-    if (!useSelector(selectIsSignedIn))
+    if (!useSelector(selectIsSignedIn)) {
         return (
             <Banner
                 actionLabel={t('account:signIn.action')}
@@ -45,6 +45,7 @@ function OwnStanding({ own }) {
                 tone="accent"
             />
         );
+    }
 
     return (
         <View className="flex-row gap-3">
@@ -65,7 +66,7 @@ function OwnStanding({ own }) {
 function NoRows({ board, error, onRetry }) {
     const { t } = useTranslation('community');
 
-    if (board)
+    if (board) {
         return (
             <EmptyState
                 body={t('rating.empty.body')}
@@ -74,6 +75,7 @@ function NoRows({ board, error, onRetry }) {
                 title={t('rating.empty.title')}
             />
         );
+    }
     if (!error) return <LoadingState />;
 
     return (

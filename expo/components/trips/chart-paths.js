@@ -8,13 +8,13 @@ function peaks(points, columnOf) {
     for (const point of points) {
         const last = kept.at(-1);
 
-        if (!last || point.link !== 'step' || columnOf(point) !== last.column)
+        if (!last || point.link !== 'step' || columnOf(point) !== last.column) {
             kept.push({
                 column: columnOf(point),
                 isJoined: Boolean(last) && point.link === 'step',
                 point,
             });
-        else if (point.speed > last.point.speed) last.point = point;
+        } else if (point.speed > last.point.speed) last.point = point;
 
         kept.at(-1).limit ??= point.limit;
     }

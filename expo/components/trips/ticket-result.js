@@ -25,7 +25,7 @@ function CameraRow({ camera }) {
     const { t } = useTranslation('trips');
     const formats = useFormats();
 
-    if (!camera)
+    if (!camera) {
         return (
             <Row
                 glyph={CameraOff}
@@ -34,6 +34,7 @@ function CameraRow({ camera }) {
                 tone="muted"
             />
         );
+    }
 
     const { speedLimit, type } = camera.hazard;
 

@@ -26,8 +26,9 @@ export function createCamera({ clock, recorder }) {
     }
 
     async function open({ hasSound }) {
-        if (opened?.hasSound === hasSound && !recorder.needsReopening?.())
+        if (opened?.hasSound === hasSound && !recorder.needsReopening?.()) {
             return;
+        }
 
         close();
         opened = { hasSound };

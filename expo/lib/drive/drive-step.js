@@ -70,8 +70,9 @@ export function stepClock(state, nowMs) {
     if (
         Math.max(state.sinceMs, state.track.newestFixAt) <=
         nowMs + SIGNAL_LOST_MS
-    )
+    ) {
         return { announcements: [], records: [], state };
+    }
 
     const step = restartDrive(state, nowMs);
 
@@ -92,8 +93,9 @@ export function stepSilence(state, nowMs, settings) {
     if (
         state.signal === 'lost' ||
         nowMs - Math.max(position?.t ?? 0, state.sinceMs) <= SIGNAL_LOST_MS
-    )
+    ) {
         return step;
+    }
 
     // A phone carried indoors from a parked car has nothing to tell its owner.
     const isWorthSaying =
@@ -130,12 +132,13 @@ export function stepDrive(
     const { believed, track } = filterFix(state.track, fix);
     const { position } = track;
 
-    if (believed.length === 0)
+    if (believed.length === 0) {
         return stepSilence(
             track === state.track ? state : { ...state, track },
             fix.t,
             settings,
         );
+    }
 
     const isHalt = wasHalted(state, position, reopenedAt);
     const previous = believed[0].link === 'jump' ? null : state.track.position;

@@ -29,8 +29,9 @@ function isUsable({ accuracyM, lat, lon }) {
 
 // Jamming often comes before spoofing, and at top speed a few silent minutes would reach any airport.
 function fastestAverageKmh(from, to) {
-    if (from.link === 'jump' || to.t - from.t <= SIGNAL_LOST_MS)
+    if (from.link === 'jump' || to.t - from.t <= SIGNAL_LOST_MS) {
         return FASTEST_CAR_KMH;
+    }
 
     return clamp(
         GAP_SPEED_MARGIN * Math.max(from.speedKmh, to.speedKmh ?? 0),
@@ -75,8 +76,9 @@ function watchSuspect(track, suspect, fix) {
     const [first, ...rest] = moves.slice(Math.max(0, start));
 
     // A spoofer may claim any speed, so the positions themselves must have moved.
-    if (start >= 0 && metresBetween(first, fix) >= FOLLOW_AFTER_M)
+    if (start >= 0 && metresBetween(first, fix) >= FOLLOW_AFTER_M) {
         return believe([{ ...first, link: 'jump' }, ...rest]);
+    }
 
     return {
         believed: [],
@@ -93,12 +95,15 @@ function watchSuspect(track, suspect, fix) {
  * fix itself, or the ten seconds of driving that proved a jump true.
  */
 export function filterFix(track, fix) {
-    if (!(fix.t > track.newestFixAt) || !isUsable(fix))
+    if (!(fix.t > track.newestFixAt) || !isUsable(fix)) {
         return { believed: [], track };
-    if (continuesSuspect(track, fix))
+    }
+    if (continuesSuspect(track, fix)) {
         return watchSuspect(track, track.suspect, fix);
-    if (track.position && !couldDrive(track.position, fix))
+    }
+    if (track.position && !couldDrive(track.position, fix)) {
         return watchSuspect(track, null, fix);
+    }
 
     return believe([deriveMotion(track.position, fix)]);
 }

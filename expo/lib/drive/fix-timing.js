@@ -11,10 +11,12 @@ function compareClocks(timing, fixAt, nowMs) {
     const lagMs = nowMs - fixAt - timing.skewMs;
     const { doubt, skewMs } = timing;
 
-    if (Math.abs(lagMs) <= SIGNAL_LOST_MS / 2)
+    if (Math.abs(lagMs) <= SIGNAL_LOST_MS / 2) {
         return doubt ? { doubt: null, skewMs } : timing;
-    if (!doubt || Math.abs(lagMs - doubt.lagMs) > STEADY_WITHIN_MS)
+    }
+    if (!doubt || Math.abs(lagMs - doubt.lagMs) > STEADY_WITHIN_MS) {
         return { doubt: { lagMs, since: nowMs }, skewMs };
+    }
 
     return nowMs - doubt.since >= STEADY_FOR_MS
         ? { doubt: null, skewMs: skewMs + lagMs }

@@ -69,12 +69,13 @@ function enter({ hazards, position, previous }) {
             !hazard.sectionEnd ||
             hazard.type !== 'average_speed' ||
             !leadsInto(hazard, position.heading)
-        )
+        ) {
             continue;
+        }
 
         const entry = crossing(hazard, previous, position, ENTRY_GATE_M);
 
-        if (entry)
+        if (entry) {
             return {
                 enteredAt: entry.t,
                 hasWarned: false,
@@ -85,6 +86,7 @@ function enter({ hazards, position, previous }) {
                     ...STRAYED_RANGE_M,
                 ),
             };
+        }
     }
 
     return null;
@@ -148,8 +150,9 @@ export function stepSection(openSection, input) {
     const next = measure(section, position);
     const drivenM = next.odometer.totalM;
 
-    if (drivenM - next.nearest.drivenM >= next.strayedM)
+    if (drivenM - next.nearest.drivenM >= next.strayedM) {
         return { announcements: [], section: null };
+    }
 
     const isSurelyOver =
         drivenM === next.nearest.drivenM &&
@@ -159,8 +162,9 @@ export function stepSection(openSection, input) {
             averageKmh: next.averageKmh * (1 - JITTER_M / drivenM),
         });
 
-    if (next.hasWarned || !isSurelyOver)
+    if (next.hasWarned || !isSurelyOver) {
         return { announcements: [], section: next };
+    }
 
     return {
         announcements: [remark('section_over', next)],

@@ -14,8 +14,9 @@ export function findSpeeding(points) {
     let slowedAt = null;
 
     for (const point of points) {
-        if (point.link !== 'step' || point.t - slowedAt?.t > HOLD_MS)
+        if (point.link !== 'step' || point.t - slowedAt?.t > HOLD_MS) {
             open = null;
+        }
 
         if (isOver(point)) {
             open ??= { first: point, peak: point };
@@ -23,14 +24,19 @@ export function findSpeeding(points) {
             slowedAt = null;
 
             if (point.speed > open.peak.speed) open.peak = point;
-            if (stretches.at(-1) !== open && point.t - open.first.t >= HOLD_MS)
+            if (
+                stretches.at(-1) !== open &&
+                point.t - open.first.t >= HOLD_MS
+            ) {
                 stretches.push(open);
+            }
         } else if (open) {
             slowedAt ??= point;
             open.last = slowedAt;
 
-            if (stretches.at(-1) !== open || point.t - slowedAt.t >= HOLD_MS)
+            if (stretches.at(-1) !== open || point.t - slowedAt.t >= HOLD_MS) {
                 open = null;
+            }
         }
     }
 

@@ -40,20 +40,22 @@ function note(log, { announcements, limit, points, settings }) {
         t,
     }));
 
-    if (limitKey !== log.limitKey)
+    if (limitKey !== log.limitKey) {
         records.push({
             kind: 'limit',
             limit: limit && { ...limit, toleranceKmh },
             t,
         });
+    }
 
     for (const { hazards, stage } of announcements) {
-        if (stage === 'approach')
+        if (stage === 'approach') {
             records.push({
                 hazards: hazards.map(notedHazard),
                 kind: 'warning',
                 t,
             });
+        }
     }
 
     return { log: { ...log, lastPointAt: t, limitKey }, records };
@@ -65,10 +67,12 @@ function followStop({ leavingSince, stoppedAt }, position) {
         const awayM = metresBetween(stoppedAt, position);
         const since = leavingSince ?? position.t;
 
-        if (position.speedKmh < MOVING_KMH && awayM < STRIDE_M)
+        if (position.speedKmh < MOVING_KMH && awayM < STRIDE_M) {
             return { leavingSince: null, stoppedAt };
-        if (position.t - since < LEAVING_MS || awayM < LEAVING_M)
+        }
+        if (position.t - since < LEAVING_MS || awayM < LEAVING_M) {
             return { leavingSince: since, stoppedAt };
+        }
     }
 
     return {
@@ -80,8 +84,9 @@ function followStop({ leavingSince, stoppedAt }, position) {
 function stepRunUp(log, input) {
     const position = input.points.at(-1);
 
-    if (!input.settings.autoTrip || position.speedKmh < MOVING_KMH)
+    if (!input.settings.autoTrip || position.speedKmh < MOVING_KMH) {
         return { log: IDLE_LOG, records: [] };
+    }
 
     const { link } = input.points[0];
     const isUnbroken =
@@ -91,8 +96,9 @@ function stepRunUp(log, input) {
     const noted = note(isUnbroken ? log : IDLE_LOG, input);
     const runUp = [...noted.log.runUp, ...noted.records];
 
-    if (position.t - runUp[0].t < START_AFTER_MS)
+    if (position.t - runUp[0].t < START_AFTER_MS) {
         return { log: { ...noted.log, runUp }, records: [] };
+    }
 
     return {
         log: { ...noted.log, isOpen: true, runUp: [] },
@@ -136,11 +142,12 @@ export function stepLog(previousLog, input) {
     const position = input.points.at(-1);
     const expired = expireLog(previousLog, position.t, input.settings);
 
-    if (expired.log.isOpen)
+    if (expired.log.isOpen) {
         return note(
             { ...previousLog, ...followStop(previousLog, position) },
             input,
         );
+    }
 
     const { log, records } = stepRunUp(expired.log, input);
 

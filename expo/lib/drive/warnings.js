@@ -21,8 +21,9 @@ function sightAhead({ hazards, position, settings }) {
         if (
             !boundsContain(bounds, hazard.lat, hazard.lon) ||
             !appliesToHeading(hazard, position.heading)
-        )
+        ) {
             continue;
+        }
 
         const sighting = sight(position, hazard);
 
@@ -82,8 +83,9 @@ function alertIfTooFast({ ahead, approaches, relevant }, speedKmh) {
     const site = siteAround(trigger, ahead);
 
     approaches.forEach((approach, index) => {
-        if (site.hazards.some(({ id }) => id === approach.hazard.id))
+        if (site.hazards.some(({ id }) => id === approach.hazard.id)) {
             approaches[index] = { ...approach, hasAlerted: true };
+        }
     });
 
     return [

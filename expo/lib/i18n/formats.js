@@ -35,24 +35,28 @@ export function createFormats(t, language) {
     return {
         ago(elapsedMs) {
             if (elapsedMs < MINUTE_MS) return t('common:ago.now');
-            if (elapsedMs < HOUR_MS)
+            if (elapsedMs < HOUR_MS) {
                 return t('common:ago.minutes', {
                     count: Math.floor(elapsedMs / MINUTE_MS),
                 });
-            if (elapsedMs < DAY_MS)
+            }
+            if (elapsedMs < DAY_MS) {
                 return t('common:ago.hours', {
                     count: Math.floor(elapsedMs / HOUR_MS),
                 });
+            }
 
             return t('common:ago.days', {
                 count: Math.floor(elapsedMs / DAY_MS),
             });
         },
         bytes(sizeBytes) {
-            if (sizeBytes < BYTES_PER_MB)
+            if (sizeBytes < BYTES_PER_MB) {
                 return withUnit('kilobytes', Math.ceil(sizeBytes / 1024));
-            if (sizeBytes < 1024 * BYTES_PER_MB)
+            }
+            if (sizeBytes < 1024 * BYTES_PER_MB) {
                 return withUnit('megabytes', sizeBytes / BYTES_PER_MB, tenths);
+            }
 
             return withUnit(
                 'gigabytes',
@@ -64,8 +68,9 @@ export function createFormats(t, language) {
         dateTime: dateFormat({ ...day, ...minute }),
         distance,
         duration(durationS) {
-            if (Math.round(durationS) < 60)
+            if (Math.round(durationS) < 60) {
                 return withUnit('seconds', durationS);
+            }
 
             const minutes = Math.round(durationS / 60);
 

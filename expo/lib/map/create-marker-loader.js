@@ -21,17 +21,20 @@ export function createMarkerLoader({ packLookup, shelf }) {
                 !manifest.chunks.some((chunk) =>
                     boundsOverlap(chunk.bounds, bounds),
                 )
-            )
+            ) {
                 continue;
-            if (!overviews.get(manifest))
+            }
+            if (!overviews.get(manifest)) {
                 overviews.set(
                     manifest,
                     (await packLookup.overview(country))?.flat(),
                 );
+            }
 
             for (const cell of overviews.get(manifest) ?? []) {
-                if (boundsContain(bounds, cell[0], cell[1]))
+                if (boundsContain(bounds, cell[0], cell[1])) {
                     bins.addCounts(cell[0], cell[1], cell.slice(2));
+                }
             }
         }
     }
@@ -45,10 +48,11 @@ export function createMarkerLoader({ packLookup, shelf }) {
             typeAt,
         } of await packLookup.chunksIn(bounds)) {
             for (let row = 0; row < count; row += 1) {
-                if (boundsContain(bounds, lats[row], lons[row]))
+                if (boundsContain(bounds, lats[row], lons[row])) {
                     bins.addHazard(lats[row], lons[row], typeAt(row), () =>
                         hazardAt(row),
                     );
+                }
             }
         }
     }
@@ -80,8 +84,9 @@ export function createMarkerLoader({ packLookup, shelf }) {
             for (const hazard of looseHazards) {
                 const { lat, lon, type } = hazard;
 
-                if (boundsContain(bounds, lat, lon))
+                if (boundsContain(bounds, lat, lon)) {
                     bins.addHazard(lat, lon, type, () => hazard);
+                }
             }
 
             return groupMarkers(bins.groups(), zoom);

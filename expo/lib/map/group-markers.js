@@ -79,13 +79,14 @@ export function groupMarkers(bins, zoom) {
         if (
             isCounted(group) &&
             Math.min(clusters.length, sources.length) < total
-        )
+        ) {
             return clusters.map((cluster, index) =>
                 clusterFeature(
                     { ...cluster, ...placeAt(x, y) },
                     placeOf(index, clusters),
                 ),
             );
+        }
 
         return sources
             .map((source) => source())

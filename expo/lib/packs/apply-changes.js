@@ -13,8 +13,9 @@ export function applyChanges(changeSet, oldChunks, readFile) {
     const changed = openChunk(changeSet.changed);
     const outdatedIds = new Set(changeSet.removedIds);
 
-    for (let row = 0; row < changed.count; row += 1)
+    for (let row = 0; row < changed.count; row += 1) {
         outdatedIds.add(changed.idAt(row));
+    }
 
     async function keep(checksum) {
         const { file } = oldChunks.find((old) => old.checksum === checksum);

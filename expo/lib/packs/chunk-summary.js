@@ -43,11 +43,12 @@ export function summariseChunk(chunk) {
     const [latBand, lonBand] = [chunk.lats, chunk.lons].map(bandsOf);
     let cells = null;
 
-    for (const side of GRID_SIDES)
+    for (const side of GRID_SIDES) {
         cells ??= gather(
             chunk,
             (row) => latBand(row, side) * side + lonBand(row, side),
         );
+    }
 
     return cells.map(({ byType, latSum, lonSum, total }) => [
         round(latSum / total, 4),

@@ -36,7 +36,8 @@ export async function sweepPackFolder(files, country, manifest) {
     ]);
 
     for (const { name } of await files.list(packFolder(country))) {
-        if (!kept.has(name) && !name.startsWith('manifest.json'))
+        if (!kept.has(name) && !name.startsWith('manifest.json')) {
             await files.remove(packPath(country, name));
+        }
     }
 }

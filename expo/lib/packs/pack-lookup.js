@@ -42,8 +42,9 @@ export function createPackLookup({ files, onDamage, shelf }) {
         recentChunks.delete(file);
         recentChunks.set(file, chunk);
 
-        if (recentChunks.size > CHUNKS_KEPT)
+        if (recentChunks.size > CHUNKS_KEPT) {
             recentChunks.delete(recentChunks.keys().next().value);
+        }
 
         return chunk;
     }

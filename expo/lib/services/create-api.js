@@ -47,8 +47,9 @@ export function createApi({ functionsUrl, getIdToken }) {
 
     async function tokenFor(uid, isForced) {
         if (uid === null) return null;
-        if (uid === undefined)
+        if (uid === undefined) {
             return getIdToken({ isForced }).catch(() => null);
+        }
 
         const token = await getIdToken({ isForced, uid });
 

@@ -32,7 +32,7 @@ export function useMapboxStyle({ background, clock, isOnline, scheme }) {
         );
     }, [attempt, clock, isLoading, isOnline]);
 
-    if (hasFailed)
+    if (hasFailed) {
         return {
             styleJSON: JSON.stringify({
                 layers: [
@@ -46,6 +46,7 @@ export function useMapboxStyle({ background, clock, isOnline, scheme }) {
                 version: 8,
             }),
         };
+    }
 
     return {
         onDidFinishLoadingStyle: () => setLoadedScheme(scheme),

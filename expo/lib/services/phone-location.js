@@ -75,8 +75,9 @@ function start(notice) {
 
 async function stop() {
     // Location's own check throws on Android without the "Always" permission.
-    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME))
+    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
 }
 
 export const phoneLocation = {

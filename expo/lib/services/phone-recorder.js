@@ -118,8 +118,9 @@ export function createPhoneRecorder() {
 
             return uri;
         } catch (error) {
-            if (retriesLeft === 0 || !NOT_READY_CODES.includes(error.code))
+            if (retriesLeft === 0 || !NOT_READY_CODES.includes(error.code)) {
                 throw error;
+            }
 
             await delay(RETRY_AFTER_MS);
 

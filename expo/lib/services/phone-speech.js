@@ -48,8 +48,9 @@ export function createPhoneSpeech() {
 
         try {
             // Setting the mode also moves Android's speakerphone routing, so there it is set once.
-            if (Platform.OS === 'ios' || !hasSetMode)
+            if (Platform.OS === 'ios' || !hasSetMode) {
                 await setInterruptionMode('duckOthers', audio);
+            }
 
             hasSetMode = true;
         } finally {
@@ -63,8 +64,9 @@ export function createPhoneSpeech() {
         silence?.pause();
 
         // iOS reactivates the session after a phone call, which would duck the music again.
-        if (Platform.OS === 'ios')
+        if (Platform.OS === 'ios') {
             await setInterruptionMode('mixWithOthers', audio);
+        }
     }
 
     async function playTone() {

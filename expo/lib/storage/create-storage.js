@@ -20,11 +20,13 @@ export function createStorage({ clock, files, onDamage }) {
         const saved = JSON.parse(text);
         let { data } = saved;
 
-        if (!(saved.format <= format))
+        if (!(saved.format <= format)) {
             throw new Error(`Format ${saved.format} is unknown.`);
+        }
 
-        for (let from = saved.format; from < format; from += 1)
+        for (let from = saved.format; from < format; from += 1) {
             data = migrations[from](data);
+        }
 
         return schema ? schema.parse(data) : data;
     }
@@ -75,8 +77,9 @@ export function createStorage({ clock, files, onDamage }) {
 
     function remove(name) {
         return inTurn(name, async () => {
-            for (const copy of [`${name}.old`, `${name}.new`, name])
+            for (const copy of [`${name}.old`, `${name}.new`, name]) {
                 await files.remove(copy);
+            }
         });
     }
 

@@ -51,8 +51,9 @@ export function createSaver(store, { clock, storage }) {
             if (
                 entry.failedAt === null ||
                 Math.abs(clock.now() - entry.failedAt) >= RETRY_AFTER_MS
-            )
+            ) {
                 entry.writing = catchUp(entry);
+            }
         }
     }
 

@@ -15,8 +15,9 @@ function followReactions(store) {
 
             values[index] = select(store.getState());
 
-            if (values[index] !== previous)
+            if (values[index] !== previous) {
                 store.dispatch(run(values[index], previous));
+            }
         }),
     );
 }
@@ -46,8 +47,9 @@ export function createStore(services) {
     });
     tools.saver = createSaver(store, tools);
 
-    for (const feature of FEATURES)
+    for (const feature of FEATURES) {
         Object.assign(tools, feature.createTools?.(tools, store));
+    }
 
     followReactions(store);
 

@@ -83,9 +83,11 @@ function bendsAway(track, side) {
 function thin(track) {
     const kept = [track[0]];
 
-    for (const point of track.slice(1, -1))
-        if (metresBetween(kept.at(-1), point) >= STRETCH_STEP_M)
+    for (const point of track.slice(1, -1)) {
+        if (metresBetween(kept.at(-1), point) >= STRETCH_STEP_M) {
             kept.push(point);
+        }
+    }
 
     return [...kept, track.at(-1)];
 }
@@ -119,8 +121,9 @@ function judge(track, warnedIndex, hazard) {
     if (
         end < 0 ||
         bendsAway(thin(track.slice(Math.max(0, start), end + 1)), side)
-    )
+    ) {
         return null;
+    }
 
     const { id, lat, lon, type } = hazard;
 
@@ -141,8 +144,9 @@ function judge(track, warnedIndex, hazard) {
 export function suggestSilences(points, { hazards, t }) {
     const index = points.findIndex((point) => point.t >= t);
 
-    if (index < 0 || hazards.some(({ source }) => source === 'community'))
+    if (index < 0 || hazards.some(({ source }) => source === 'community')) {
         return null;
+    }
 
     const before = walk(points, index, -1, REMEMBERED_BEFORE_M)
         .slice(1)

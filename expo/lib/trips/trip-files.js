@@ -61,8 +61,9 @@ export function createTripFiles({ files, storage }) {
     async function writeBlock(block) {
         await storage.save(blockName(block), BLOCK, encodeBlock(block.records));
 
-        for (let piece = 0; piece <= block.pieceCount; piece += 1)
+        for (let piece = 0; piece <= block.pieceCount; piece += 1) {
             await files.remove(pieceName(block, piece));
+        }
     }
 
     return {

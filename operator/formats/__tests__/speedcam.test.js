@@ -46,17 +46,19 @@ test('a row number keeps its id however a spreadsheet formats it', () => {
         '1\u00a0000',
         '1000.0',
         '1.000,00',
-    ])
+    ]) {
         assert.deepEqual(
             readSample(`${HEADER}\n"${number}",10.1,51.1,1,60,1,30`, 'id', IGO)
                 .rows,
             [['speedcam-1000']],
         );
+    }
 });
 
 test('a dialect is never guessed', () => {
-    for (const text of [`${HEADER}\n${ROWS}`, ROWS])
+    for (const text of [`${HEADER}\n${ROWS}`, ROWS]) {
         assert.throws(() => readSample(text, 'id'), /--dialect/);
+    }
 });
 
 test('PocketGIS has its own codes, and controls in its comments', () => {

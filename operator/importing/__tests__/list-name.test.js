@@ -18,8 +18,9 @@ test('editions of a list share its name', () => {
         'speedcam_v2.txt',
     ];
 
-    for (const file of editions)
+    for (const file of editions) {
         assert.equal(listNameOf(file), 'speedcam', file);
+    }
 });
 
 test('limits and region numbers tell lists apart', () => {

@@ -73,12 +73,13 @@ async function show(component, { token = 'pk.test', ...options } = {}) {
     );
     await act(settle);
 
-    if (token)
+    if (token) {
         await perform(() =>
             fireEvent(screen.getByTestId(/-map$/), 'layout', {
                 nativeEvent: { layout: { height: 844, width: 390 } },
             }),
         );
+    }
 
     return { car, phone };
 }
@@ -127,10 +128,11 @@ test('a tap on a marker opens its detail', async () => {
         '1–2',
         '3 days ago',
         'Official database',
-    ])
+    ]) {
         expect(screen.getByTestId('hazard-sheet')).toHaveTextContent(text, {
             exact: false,
         });
+    }
 
     expect(screen.getByTestId('hazard-limit')).toHaveTextContent(/^60\skm\/h$/);
     expect(screen.getByTestId('hazard-confirm-button')).toBeOnTheScreen();

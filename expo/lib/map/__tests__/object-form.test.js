@@ -30,10 +30,11 @@ test('an object comes through the form unchanged', () => {
 });
 
 test('an impossible limit or an overlong note is refused at its own field', () => {
-    for (const speedLimit of ['0', '4', '201', '-60', '60.5', '1e2', 'fast'])
+    for (const speedLimit of ['0', '4', '201', '-60', '60.5', '1e2', 'fast']) {
         assert.deepEqual(parse({ speedLimit }).error.issues[0].path, [
             'speedLimit',
         ]);
+    }
 
     assert.deepEqual(parse({ note: 'x'.repeat(201) }).error.issues[0].path, [
         'note',

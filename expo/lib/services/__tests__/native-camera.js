@@ -36,7 +36,7 @@ export class CameraView extends Component {
         this.calls.push(options);
 
         return new Promise((resolve, reject) => {
-            if (!this.hasOutput)
+            if (!this.hasOutput) {
                 reject(
                     failure(
                         isIos
@@ -44,7 +44,7 @@ export class CameraView extends Component {
                             : 'E_RECORDING_FAILED',
                     ),
                 );
-            else if (!this.recording) this.recording = { reject, resolve };
+            } else if (!this.recording) this.recording = { reject, resolve };
             // On iOS an overlapping call never settles.
             else if (!isIos) reject(failure('ERR_UNEXPECTED'));
         });

@@ -6,8 +6,9 @@ import { systemClock } from '../system-clock.js';
 test('saving again and again replaces a file, in folders made on the way', async () => {
     const storage = createStorage({ clock: systemClock, files: phoneFiles });
 
-    for (const count of [1, 2, 3])
+    for (const count of [1, 2, 3]) {
         await storage.save('a/b/count.json', { format: 1 }, count);
+    }
 
     expect(await storage.load('a/b/count.json', { format: 1 })).toBe(3);
     expect(await phoneFiles.list('a')).toEqual([

@@ -23,8 +23,9 @@ test('the toggle stops GPS and ends the trip, and opening the app starts it agai
     assert.equal(await isWatching(phone), false);
     assert.equal(phone.store.getState().trips.summaries.length, 1);
 
-    for (const isInForeground of [false, true])
+    for (const isInForeground of [false, true]) {
         phone.device.set({ isInForeground });
+    }
 
     assert.equal(await isWatching(phone), true);
 });

@@ -23,8 +23,9 @@ function createTools({ auth }, { dispatch, getState }) {
     function follow(user) {
         dispatch(userChanged(user));
 
-        if (user && !selectSession(getState()).profile)
+        if (user && !selectSession(getState()).profile) {
             dispatch(refreshProfile());
+        }
     }
 
     return { watchAuth: once(async () => auth.watch(follow)) };

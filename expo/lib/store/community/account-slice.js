@@ -15,8 +15,9 @@ export const accountSlice = createSlice({
             account.session = payload.session;
         },
         userChanged(account, { payload: user }) {
-            if (user?.uid !== account.session?.uid)
+            if (user?.uid !== account.session?.uid) {
                 account.session = user && { ...user, profile: null };
+            }
         },
     },
 });

@@ -82,13 +82,14 @@ export function signInWithCode(answer) {
 
         await auth.signInWithToken(token);
 
-        if (wasPasswordRemoved)
+        if (wasPasswordRemoved) {
             dispatch(
                 messageShown({
                     key: 'account:code.passwordRemoved',
                     tone: 'warning',
                 }),
             );
+        }
     };
 }
 

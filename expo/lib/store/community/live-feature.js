@@ -14,8 +14,9 @@ const pollIfDue = holdInBackground(({ livePoller }) => livePoller.pollIfDue());
 
 function tick() {
     return (dispatch, getState, { clock }) => {
-        if (selectNextExpiryMs(getState()) <= clock.now())
+        if (selectNextExpiryMs(getState()) <= clock.now()) {
             dispatch(reportsExpired(clock.now()));
+        }
 
         return dispatch(pollIfDue());
     };

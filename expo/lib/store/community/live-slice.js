@@ -37,8 +37,9 @@ export const liveSlice = createSlice({
             };
 
             // A poll that brings nothing new must neither redraw the map nor write the file.
-            for (const key of Object.keys(next))
+            for (const key of Object.keys(next)) {
                 if (!isEqual(next[key], live[key])) draft[key] = next[key];
+            }
         },
         reportsExpired(live, { payload: nowMs }) {
             live.reports = live.reports.filter(

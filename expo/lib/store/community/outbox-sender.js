@@ -65,8 +65,9 @@ export function createOutboxSender(
             if (
                 item.kind !== 'feedback' ||
                 failures.get(item.id).code !== 'too-soon'
-            )
+            ) {
                 break;
+            }
         }
 
         return null;

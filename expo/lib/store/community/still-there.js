@@ -29,8 +29,9 @@ export function selectReportInQuestion(state) {
         !selectIsStanding(state) ||
         selectPosition(state).t - passedReport.passedAt > ASK_WITHIN_MS ||
         !selectCanVote(state, passedReport.hazardId)
-    )
+    ) {
         return null;
+    }
 
     return (
         selectLiveReports(state).find(
@@ -53,8 +54,9 @@ function selectIdJustPassed({ drive }) {
 
 function notePassing(hazardId) {
     return (dispatch, getState, { clock }) => {
-        if (hazardId && selectCanVote(getState(), hazardId))
+        if (hazardId && selectCanVote(getState(), hazardId)) {
             dispatch(reportPassed({ hazardId, passedAt: clock.now() }));
+        }
     };
 }
 

@@ -57,12 +57,14 @@ export function selectCameraMode(state) {
         selectAccess(state, 'camera') !== 'granted' ||
         !selectIsInForeground(state) ||
         !selectIsLoaded(state)
-    )
+    ) {
         return 'off';
-    if (!selectIsRecordingWanted(state))
+    }
+    if (!selectIsRecordingWanted(state)) {
         return dashcam.isPreviewing && dashcam.notice !== 'cameraFailed'
             ? 'preview'
             : 'off';
+    }
 
     return settings.dashcamSound &&
         selectAccess(state, 'microphone') === 'granted'

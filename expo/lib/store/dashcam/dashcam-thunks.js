@@ -23,13 +23,18 @@ export function refreshAccess() {
 
         dispatch(dashcamChanged({ access }));
 
-        if (access.camera !== 'granted' && selectIsRecordingWanted(getState()))
+        if (
+            access.camera !== 'granted' &&
+            selectIsRecordingWanted(getState())
+        ) {
             dispatch(haltRecording('noCamera'));
+        }
         if (
             access.camera === 'granted' &&
             selectRecordingNotice(getState()) === 'noCamera'
-        )
+        ) {
             dispatch(dismissRecordingNotice());
+        }
     };
 }
 
@@ -37,8 +42,9 @@ export function refreshAccess() {
 export function askForAccess(name) {
     return async (dispatch, getState, { recorder }) => {
         // On Android even a request that shows no dialog sends the app to the background.
-        if ((await recorder.getAccess())[name] !== 'granted')
+        if ((await recorder.getAccess())[name] !== 'granted') {
             await recorder.requestAccess(name);
+        }
 
         await dispatch(refreshAccess());
 
@@ -52,8 +58,9 @@ export function startRecording() {
         if (
             getState().settings.dashcamSound &&
             selectAccess(getState(), 'microphone') === 'undetermined'
-        )
+        ) {
             await dispatch(askForAccess('microphone'));
+        }
 
         dispatch(dashcamChanged({ notice: null, startedBy: 'driver' }));
     };
@@ -71,10 +78,11 @@ export function haltRecording(notice) {
         dispatch(dashcamChanged({ notice, startedBy: null }));
 
         if (startedBy) dispatch(say('stopped'));
-        if (!isPreviewing)
+        if (!isPreviewing) {
             dispatch(
                 messageShown({ key: 'dashcam:spoken.stopped', tone: 'danger' }),
             );
+        }
     };
 }
 
@@ -92,8 +100,9 @@ export function followTrip(tripId) {
     return async (dispatch, getState) => {
         const { dashcam, settings } = getState();
 
-        if (tripId === null && dashcam.startedBy === 'trip')
+        if (tripId === null && dashcam.startedBy === 'trip') {
             dispatch(dashcamChanged({ startedBy: null }));
+        }
         if (tripId === null || !settings.autoDashcam) return;
 
         await dispatch(refreshAccess());
@@ -101,8 +110,9 @@ export function followTrip(tripId) {
         if (
             selectOpenTripId(getState()) !== tripId ||
             selectIsRecordingWanted(getState())
-        )
+        ) {
             return;
+        }
 
         dispatch(
             selectAccess(getState(), 'camera') === 'granted'

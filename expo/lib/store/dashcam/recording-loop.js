@@ -25,10 +25,12 @@ function requireRoom() {
         const state = getState();
         const clipBytes = state.settings.clipLengthS * VIDEO_BYTES_PER_S;
 
-        if (protectedBytes(selectClips(state)) >= selectCapBytes(state))
+        if (protectedBytes(selectClips(state)) >= selectCapBytes(state)) {
             throw new AppError('capFull');
-        if ((await files.freeBytes()) < RESERVE_BYTES + clipBytes)
+        }
+        if ((await files.freeBytes()) < RESERVE_BYTES + clipBytes) {
             throw new AppError('phoneFull');
+        }
     };
 }
 
@@ -55,8 +57,9 @@ function recordClip(signal) {
             (isSaved) => isSaved || dispatch(haltRecording('saveFailed')),
         );
 
-        if (!signal.aborted && Math.abs(clock.now() - startMs) < SECOND_MS)
+        if (!signal.aborted && Math.abs(clock.now() - startMs) < SECOND_MS) {
             throw new Error('The camera ended the clip as soon as it began.');
+        }
     };
 }
 
@@ -80,8 +83,9 @@ function recordClips({ hasSound, signal }) {
                 await dispatch(recoverClips());
 
                 // A camera that hung would show the mark for another whole clip before failing again.
-                if (signal.aborted || !mayReopen || error instanceof AppError)
+                if (signal.aborted || !mayReopen || error instanceof AppError) {
                     throw error;
+                }
 
                 mayReopen = false;
                 await new Promise((resolve) =>

@@ -6,8 +6,9 @@ export function refreshPermission() {
     return async (dispatch, getState, { location }) => {
         const permission = await location.getPermission();
 
-        if (!isEqual(permission, selectPermission(getState())))
+        if (!isEqual(permission, selectPermission(getState()))) {
             dispatch(deviceChanged({ permission }));
+        }
     };
 }
 

@@ -5,8 +5,9 @@ import { selectVoiceLanguage } from '../device/device-slice.js';
 // The car drives on while a phrase waits its turn.
 function asOfNow(announcement, { signal, track: { position } }) {
     if (announcement.stage === 'no_gps' && signal !== 'lost') return null;
-    if (!announcement.hazards || position?.t === announcement.t)
+    if (!announcement.hazards || position?.t === announcement.t) {
         return announcement;
+    }
 
     const ahead =
         position &&

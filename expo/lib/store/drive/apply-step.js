@@ -5,11 +5,13 @@ import { driveChanged } from './drive-slice.js';
 /** Carries out what a pure step decided: one dispatch, then speech, then the trip log. */
 export function applyStep({ announcements, records, state }) {
     return (dispatch, getState) => {
-        if (state !== getState().drive.engine)
+        if (state !== getState().drive.engine) {
             dispatch(driveChanged({ engine: state }));
+        }
 
-        for (const announcement of announcements)
+        for (const announcement of announcements) {
             dispatch(announce(announcement));
+        }
 
         if (records.length > 0) dispatch(keepRecords(records));
     };

@@ -18,10 +18,11 @@ function packNotice(state, nowMs) {
     const country = selectCurrentCountry(state);
 
     if (!country) return 'uncovered';
-    if (!selectHasPack(state, country))
+    if (!selectHasPack(state, country)) {
         return selectCountryPack(state, country, nowMs).state === 'downloading'
             ? 'downloading'
             : 'noPack';
+    }
     if (selectDamagedCountry(state)) return 'damagedPack';
 
     return selectHasStalePack(state, nowMs) && 'stale';

@@ -45,15 +45,17 @@ export function syncGps() {
                       })
                     : location.stop());
 
-                if (getState().drive.gps === 'failed')
+                if (getState().drive.gps === 'failed') {
                     dispatch(driveChanged({ gps: 'on' }));
+                }
             } catch {
                 // Android refuses a start from the background, where fixes may be arriving all the same.
                 if (
                     getState().drive.gps === 'on' &&
                     getState().device.isInForeground
-                )
+                ) {
                     dispatch(driveChanged({ gps: 'failed' }));
+                }
             }
         });
     };
@@ -143,14 +145,15 @@ function restIfParked() {
             !device.isInForeground &&
             restedMs >= SWITCH_OFF_STANDING_MS - MINUTE_MS;
 
-        if (isDue !== (drive.switchOffAt !== null))
+        if (isDue !== (drive.switchOffAt !== null)) {
             dispatch(
                 driveChanged({
                     switchOffAt: isDue ? clock.now() + MINUTE_MS : null,
                 }),
             );
-        else if (isDue && clock.now() >= drive.switchOffAt)
+        } else if (isDue && clock.now() >= drive.switchOffAt) {
             dispatch(switchWarnings(false));
+        }
     };
 }
 

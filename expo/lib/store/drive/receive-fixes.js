@@ -32,10 +32,11 @@ export function receiveFixes(delivered) {
             sinceMs: engine.sinceMs,
         });
 
-        if (timing !== engine.timing || gps !== 'on')
+        if (timing !== engine.timing || gps !== 'on') {
             dispatch(
                 driveChanged({ engine: { ...engine, timing }, gps: 'on' }),
             );
+        }
 
         for (const fix of fixes) {
             const surroundings = await packLookup.around(

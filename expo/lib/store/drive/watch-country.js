@@ -33,14 +33,16 @@ export function watchCountry() {
             !country ||
             countriesMentioned.includes(country) ||
             !selectIsMoving(getState())
-        )
+        ) {
             return;
+        }
         if (
             selectHasPack(getState(), country) ||
             selectCountryPack(getState(), country, position.t).state ===
                 'downloading'
-        )
+        ) {
             return;
+        }
 
         dispatch(
             driveChanged({

@@ -45,8 +45,9 @@ export const packsSlice = createSlice({
             if (country in packs.installed) packs.damaged[country] = true;
         },
         packRemoved(packs, { payload: country }) {
-            for (const byCountry of Object.values(packs))
+            for (const byCountry of Object.values(packs)) {
                 delete byCountry[country];
+            }
         },
         shelfChanged(packs, { payload }) {
             packs.installed = payload;

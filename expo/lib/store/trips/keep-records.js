@@ -6,10 +6,11 @@ import { summariseTrip } from './trips-thunks.js';
 export function keepRecords(records) {
     return (dispatch, getState, { randomId, tripArchive }) => {
         for (const record of records) {
-            if (record.kind === 'start')
+            if (record.kind === 'start') {
                 dispatch(
                     tripOpened({ id: randomId(), startedAt: toIso(record.t) }),
                 );
+            }
 
             const tripId = selectOpenTripId(getState());
 

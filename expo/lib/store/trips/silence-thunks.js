@@ -8,8 +8,9 @@ import { summariseTrip } from './trips-thunks.js';
 function recountSpeeding(silences) {
     return async (dispatch, getState) => {
         for (const tripId of uniq(silences.flatMap(({ tripIds }) => tripIds))) {
-            if (selectTripById(getState(), tripId))
+            if (selectTripById(getState(), tripId)) {
                 await dispatch(summariseTrip(tripId));
+            }
         }
     };
 }

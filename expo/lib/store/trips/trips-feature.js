@@ -34,8 +34,9 @@ const silenceSchema = z.object({
 
 function createTools(tools, { dispatch, getState }) {
     function onSaveResult(isSaved) {
-        if (isSaved === getState().status.unsavedFiles.includes(TRACKS))
+        if (isSaved === getState().status.unsavedFiles.includes(TRACKS)) {
             dispatch(isSaved ? saveRecovered(TRACKS) : saveFailed(TRACKS));
+        }
     }
 
     return { tripArchive: createTripArchive({ ...tools, onSaveResult }) };

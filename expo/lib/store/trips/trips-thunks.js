@@ -67,7 +67,8 @@ export function reconcileTrips() {
         for (const tripId of difference(storedIds, [
             ...listedIds,
             selectOpenTripId(getState()),
-        ]))
+        ])) {
             await dispatch(summariseTrip(tripId));
+        }
     };
 }

@@ -23,10 +23,11 @@ async function overSeeds(hazards, days) {
         const phone = await startVirtualPhone({ hazards });
         const counts = [];
 
-        for (const [fixes] of days)
+        for (const [fixes] of days) {
             counts.push(
                 (await commute(phone, withNoise(fixes, random, 5))).length,
             );
+        }
 
         assert.deepEqual(
             counts,

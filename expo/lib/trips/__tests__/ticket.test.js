@@ -46,10 +46,12 @@ test('an impossible date or time is refused at its own field', () => {
             .safeParse({ date, time })
             .error.issues.map(({ path }) => path[0]);
 
-    for (const date of ['', '31.02.2027', '01.13.2027', 'yesterday', '4.1'])
+    for (const date of ['', '31.02.2027', '01.13.2027', 'yesterday', '4.1']) {
         assert.deepEqual(blamed(date, '9:05'), ['date']);
-    for (const time of ['', '24:00', '9:60', '9', '2:30 pm'])
+    }
+    for (const time of ['', '24:00', '9:60', '9', '2:30 pm']) {
         assert.deepEqual(blamed('4.1.2027', time), ['time']);
+    }
 });
 
 test('a minute gives the speed at the camera and the limit of that day; gaps and parked times say so', async () => {

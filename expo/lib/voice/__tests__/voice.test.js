@@ -146,8 +146,9 @@ test('without a voice for its language the app says so and borrows one, and with
     });
     const voiceless = await startWithSpeaker({ ...scene, voices: ['ja-JP'] });
 
-    for (const phone of [borrowing, voiceless])
+    for (const phone of [borrowing, voiceless]) {
         await phone.drive(newCar().drive(50, 300));
+    }
 
     assert.deepEqual(
         [notices(borrowing), notices(voiceless)],

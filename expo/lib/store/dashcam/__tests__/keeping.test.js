@@ -97,9 +97,11 @@ test('damaged records cost no clip and no protection', async () => {
 
     const [keptId] = phone.clips('id');
 
-    for (const name of phone.files.contents.keys())
-        if (/^(clips|takes)\.json/.test(name))
+    for (const name of phone.files.contents.keys()) {
+        if (/^(clips|takes)\.json/.test(name)) {
             await phone.files.write(name, '{"form');
+        }
+    }
 
     const restarted = await phone.kill();
 
@@ -134,8 +136,9 @@ test('nothing about clips is read until warnings can sound', async () => {
     const watched = (read) => async (name) => {
         const result = await read(name);
 
-        if (/^(clips|takes|camera)/.test(name))
+        if (/^(clips|takes|camera)/.test(name)) {
             phases.add(store.getState().status.phase);
+        }
 
         return result;
     };

@@ -21,13 +21,14 @@ function watchedFiles() {
         files[step] = (name, text) => {
             moments.push(new Map(files.contents));
 
-            if (step === 'write')
+            if (step === 'write') {
                 moments.push(
                     new Map(files.contents).set(
                         name,
                         text.slice(0, text.length / 2),
                     ),
                 );
+            }
 
             return run(name, text);
         };
