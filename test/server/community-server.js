@@ -11,10 +11,6 @@ import { FRESH_FOR_MS } from '../../functions/reports/live-cache.js';
 import { toIso } from '../../functions/shared/time.js';
 import { LOOPBACK } from '../emulator/project.js';
 
-if (!process.env.FIRESTORE_EMULATOR_HOST) {
-    throw new Error('Run this through "npm run test:server".');
-}
-
 export const NOON_MS = Date.parse('2027-01-06T12:00:00Z');
 export const SPOT = SAMPLE_ORIGINS.KZ;
 
@@ -31,7 +27,11 @@ export function createDrivers(count) {
 }
 
 /** The emulators' accounts, and an empty database that nothing else uses. */
-export function connectApart() {
+function connectApart() {
+    if (!process.env.FIRESTORE_EMULATOR_HOST) {
+        throw new Error('Run this through "npm run test:server".');
+    }
+
     const accounts = initializeApp(undefined, randomUUID());
     const data = initializeApp(
         { projectId: `demo-apart-${randomInt(1e12)}` },
