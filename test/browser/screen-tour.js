@@ -1,5 +1,6 @@
 // Each part walks on from the last, and calls `look(name, readyId)` at every screen or state.
 import { buildSampleDrives } from '../../dev/samples/sample-drives.js';
+import { DAY_MS } from '../../functions/shared/time.js';
 import { signUp } from './community-steps.js';
 import { mapCamera, screenPoint } from './map-driver.js';
 
@@ -86,7 +87,17 @@ async function tourMap({ app, look, press }) {
     await look('placing');
     await press('placing-confirm-button');
     await look('object', 'object-sheet');
-    await press('object-sheet-close');
+    await press('object-ways-one');
+    await app.byId('object-direction-dial').scrollIntoViewIfNeeded();
+    await look('object-direction');
+    await press('object-save-button');
+
+    for (let step = 0; step < 4; step += 1) {
+        await press('map-zoom-out-button');
+        await mapCamera(app.page, 'hazard-map');
+    }
+
+    await look('map-clusters');
 }
 
 async function tourDashcam({ app, look, press }) {
@@ -124,6 +135,29 @@ async function tourTheRest({ app, look, press }) {
     await look('drawer');
 }
 
+async function tourTroubles({ app, look, press }) {
+    async function reopenWith(changes) {
+        await app.setDevice({ isInForeground: false, ...changes });
+        await app.setDevice({ isInForeground: true });
+    }
+
+    await press('drawer-drive', 'drive-mute-button');
+    await reopenWith({ isLocationOn: false, isOnline: false });
+    await app.page.evaluate(
+        (skipMs) => window.farbeam.tools.clock.skipTo(Date.now() + skipMs),
+        2 * DAY_MS,
+    );
+    await look('drive-troubles', 'notice-stale');
+    await press('notice-stale-action', 'pack-DE-update-button');
+    await look('database-failed', 'pack-DE-error');
+    await app.goTo('rating');
+    await press('rating-period-all-time');
+    await look('rating-failed', 'rating-failed');
+    await app.goTo('drive');
+    await reopenWith({ permission: 'denied' });
+    await look('location-denied', 'location-explainer');
+}
+
 export const TOUR = [
     tourOnboarding,
     tourDriving,
@@ -131,4 +165,5 @@ export const TOUR = [
     tourMap,
     tourDashcam,
     tourTheRest,
+    tourTroubles,
 ];

@@ -180,7 +180,7 @@ test('an average-speed section shows its limit, average and distance on Drive an
 
     await expect(app.byId('section-limit')).toHaveText('90');
     await expect(app.byId('section-card')).toContainText(
-        /Average too high1[01]\d\skm\/hTo go\d/,
+        /Average too high1[01]\dTo go\d/,
     );
 
     await app.byId('drive-hud-button').click();

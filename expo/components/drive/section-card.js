@@ -40,7 +40,7 @@ export function SectionCard() {
                     label={t(isOver ? 'section.over' : 'section.average')}
                     testID="section-average"
                     tone={isOver ? 'danger' : 'ink'}
-                    value={formats.speed(section.averageKmh)}
+                    value={formats.number(section.averageKmh)}
                     variant="figure"
                 />
                 <Fact
