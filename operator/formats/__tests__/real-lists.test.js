@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { NEEDS_REAL_DATA, REAL_DATA } from '../../../test/shared-data.js';
 import { readList } from '../read-list.js';
 import { readText } from '../read-text.js';
 
-const FOLDER = join(import.meta.dirname, '../../../../shared/data/cameras');
-const skip =
-    !existsSync(FOLDER) && 'the real camera lists are not on this machine';
+const FOLDER = join(REAL_DATA, 'cameras');
 
 // Each list's hazards, its skipped rows, and how many of the hazards have the given fields.
 const LISTS = {
@@ -39,7 +37,7 @@ const LISTS = {
 };
 
 for (const [name, [read, skipped, matching, fields]] of Object.entries(LISTS)) {
-    test(`${name} gives ${read} hazards`, { skip }, async () => {
+    test(`${name} gives ${read} hazards`, NEEDS_REAL_DATA, async () => {
         const list = readList(await readText(join(FOLDER, name), 'utf-8'), {
             country: name.slice(0, 2).toUpperCase(),
             dialect: /igo/.exec(name)?.[0],
