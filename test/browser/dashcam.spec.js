@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { BYTES_PER_MB } from '../../expo/lib/i18n/formats.js';
 import { test } from './app-driver.js';
+import { auditScreen } from './screen-audit.js';
 
 const idsOf = (clips) => clips.map(({ id }) => id);
 
@@ -46,16 +46,6 @@ function padNewClips({ page }, sizeBytes) {
             );
         };
     }, sizeBytes);
-}
-
-async function expectAccessible({ page }) {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-
-    expect(
-        violations.filter(({ impact }) =>
-            ['serious', 'critical'].includes(impact),
-        ),
-    ).toEqual([]);
 }
 
 test('check 9: at the storage cap the oldest unprotected clip is deleted, and the protected one still plays after a reload', async ({
@@ -129,7 +119,7 @@ test('recording goes on behind Drive, pauses in the background, and "Keep this" 
     await app.byId('drive-dashcam-button').click();
     await app.byId('dashcam-keep-button').click();
     await expect(app.byId('dashcam-keep-button')).toHaveText('Kept');
-    await expectAccessible(app);
+    expect(await auditScreen(app.page)).toEqual([]);
     await app.byId('dashcam-stop-button').click();
     await expect(app.byId('clip-row')).toHaveText([/Protected/, /Protected/]);
 });
@@ -148,7 +138,7 @@ test('a clip is shared as a file, and deleted only after a question', async ({
     ]);
 
     expect(download.suggestedFilename()).toMatch(/^\d{4}-.*\.webm$/);
-    await expectAccessible(app);
+    expect(await auditScreen(app.page)).toEqual([]);
 
     await app.byId('clip-delete-button').click();
     await app.byId('confirm-cancel-button').click();

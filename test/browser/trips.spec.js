@@ -152,11 +152,15 @@ test('"Not my road" removes the speeding, silences the next pass, and can be und
     ]);
 });
 
-test('ticket lookup finds the place, speed and camera of a moment', async ({
+test('ticket lookup finds the place, speed, camera and clip of a moment', async ({
     app,
     page,
 }) => {
     await app.start();
+    await app.goTo('dashcam');
+    await app.byId('camera-explainer-action').click();
+    await app.byId('dashcam-record-button').click();
+    await expect(app.byId('recording-timer')).toHaveText(/REC (?!0:0[01])/);
     await app.drive(speedPastCamera());
 
     const [date, time] = await page.evaluate(() =>
@@ -165,6 +169,8 @@ test('ticket lookup finds the place, speed and camera of a moment', async ({
             .split(', '),
     );
 
+    await app.byId('dashcam-stop-button').click();
+    await expect(app.byId('clip-row')).toBeVisible();
     await park(app);
     await app.goTo('trips');
     await app.byId('ticket-lookup-row').click();
@@ -178,6 +184,8 @@ test('ticket lookup finds the place, speed and camera of a moment', async ({
     await expect(app.byId('ticket-speed')).toHaveText('57 km/h');
     await expect(app.byId('ticket-camera')).toHaveText(/^Speed camera.*60$/);
     await expectDrawn(page, 'track-focus', 'ticket-map');
+    await app.byId('moment-clip-protect-button').click();
+    await expect(app.byId('moment-clip')).toContainText('Protected');
 
     await app.byId('ticket-date-input').fill('1.1.2020');
     await app.byId('ticket-submit-button').click();
