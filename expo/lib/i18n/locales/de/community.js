@@ -5,7 +5,7 @@ export const community = {
             title: 'Ländergrenzen',
         },
         design: {
-            body: 'Onest und JetBrains Mono unter der SIL Open Font License, Lucide unter der ISC-Lizenz.',
+            body: 'Onest, Chivo Mono und JetBrains Mono unter der SIL Open Font License, Lucide unter der ISC-Lizenz.',
             title: 'Schriften und Symbole',
         },
         hazards: {

@@ -7,8 +7,8 @@ export const dashcam = {
                 title: 'Die Kamera ist nicht erlaubt',
             },
             undetermined: {
-                body: 'Farbeam filmt die Straße in kurzen Clips und warnt Sie weiter. Die Clips bleiben auf diesem Handy und werden nie hochgeladen.',
-                title: 'Ihr Handy als Dashcam',
+                body: 'Farbeam filmt die Straße in kurzen Clips und warnt Sie weiter. Die Clips bleiben auf diesem Telefon und werden nie hochgeladen.',
+                title: 'Ihr Telefon als Dashcam',
             },
         },
         microphone: {
@@ -67,11 +67,11 @@ export const dashcam = {
         done: 'Geschützt',
         one: 'Dieser Clip ist geschützt.',
     },
-    label: 'Nur auf diesem Handy',
+    label: 'Nur auf diesem Telefon',
     mark: 'REC',
     notices: {
         background: {
-            body: 'Das Handy lässt Farbeam nur filmen, solange die App zu sehen ist.',
+            body: 'Das Telefon lässt Farbeam nur filmen, solange die App zu sehen ist.',
             title: 'Keine Aufnahme im Hintergrund',
         },
         cameraFailed: {
@@ -87,7 +87,7 @@ export const dashcam = {
             title: 'Die Dashcam nimmt nicht auf',
         },
         phoneFull: {
-            body: 'Das Handy ist fast voll. Löschen Sie Clips oder andere Dateien.',
+            body: 'Das Telefon ist fast voll. Löschen Sie Clips oder andere Dateien.',
             title: 'Aufnahme gestoppt',
         },
         saveFailed: {
@@ -107,7 +107,7 @@ export const dashcam = {
     settings: {
         auto: 'Dashcam automatisch starten',
         autoDetail:
-            'Filmt jede Fahrt, solange Farbeam zu sehen ist. Im Hintergrund sperrt das Handy die Kamera.',
+            'Filmt jede Fahrt, solange Farbeam zu sehen ist. Im Hintergrund sperrt das Telefon die Kamera.',
         cap: 'Speicherlimit',
         capDetail:
             'Etwa {{duration}} Video. Die ältesten ungeschützten Clips machen Platz für neue.',

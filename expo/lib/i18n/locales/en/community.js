@@ -5,7 +5,7 @@ export const community = {
             title: 'Country borders',
         },
         design: {
-            body: 'Onest and JetBrains Mono under the SIL Open Font License, Lucide under the ISC licence.',
+            body: 'Onest, Chivo Mono and JetBrains Mono under the SIL Open Font License, Lucide under the ISC licence.',
             title: 'Type and icons',
         },
         hazards: {

@@ -5,7 +5,7 @@ export const community = {
             title: 'Valtioiden rajat',
         },
         design: {
-            body: 'Onest ja JetBrains Mono: SIL Open Font License. Lucide: ISC-lisenssi.',
+            body: 'Onest, Chivo Mono ja JetBrains Mono: SIL Open Font License. Lucide: ISC-lisenssi.',
             title: 'Fontit ja kuvakkeet',
         },
         hazards: {

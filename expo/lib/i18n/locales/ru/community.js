@@ -5,7 +5,7 @@ export const community = {
             title: 'Границы стран',
         },
         design: {
-            body: 'Onest и JetBrains Mono — лицензия SIL Open Font License, Lucide — лицензия ISC.',
+            body: 'Onest, Chivo Mono и JetBrains Mono — лицензия SIL Open Font License, Lucide — лицензия ISC.',
             title: 'Шрифты и значки',
         },
         hazards: {

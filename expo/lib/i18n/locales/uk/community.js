@@ -5,7 +5,7 @@ export const community = {
             title: 'Кордони країн',
         },
         design: {
-            body: 'Onest і JetBrains Mono — ліцензія SIL Open Font License, Lucide — ліцензія ISC.',
+            body: 'Onest, Chivo Mono і JetBrains Mono — ліцензія SIL Open Font License, Lucide — ліцензія ISC.',
             title: 'Шрифти й значки',
         },
         hazards: {
