@@ -3,12 +3,11 @@ import { explainIssues } from '@farbeam/functions/shared/explain-issues.js';
 import { hazardSchema } from '@farbeam/functions/shared/hazard.js';
 import { program } from 'commander';
 import { settingsSchema } from '../../expo/lib/store/settings/settings-slice.js';
+import { MAX_FILE_MB } from '../../operator/limits.js';
 import { runCommand } from '../../operator/run-command.js';
 import { userPath } from '../../operator/user-path.js';
 import { readDrive } from './read-drive.js';
 import { replayDrive } from './replay-drive.js';
-
-const MAX_FILE_MB = 200;
 
 function checked(schema, value, label) {
     const { data, error } = schema.safeParse(value);

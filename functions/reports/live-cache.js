@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { collectionsOf } from '../database/collections.js';
-import { MINUTE_MS } from '../shared/time.js';
+import { isWithin, MINUTE_MS } from '../shared/time.js';
 import { createLiveView } from './live-view.js';
 import { areReportsOff, toHazard } from './stored-report.js';
 
@@ -72,7 +72,7 @@ export function createLiveCache({ db, now }, country) {
     }
 
     return () => {
-        if (view && Math.abs(now() - view.asOfMs) < FRESH_FOR_MS) return view;
+        if (view && isWithin(now(), view.asOfMs, FRESH_FOR_MS)) return view;
 
         refreshing ??= refresh().finally(() => (refreshing = null));
 

@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatPlace } from '../../lib/map/hazard-facts.js';
 import { lookUpTicket } from '../../lib/store/trips/ticket-thunks.js';
 import { Button } from '../design-system/button.js';
 import { Card, Section } from '../design-system/card.js';
@@ -78,7 +79,7 @@ function Moment({ moment: { camera, maxSpeedKmh, point }, trip }) {
             <Section>
                 <CameraRow camera={camera} />
                 <Row
-                    detail={`${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}
+                    detail={formatPlace(point)}
                     glyph={MapPin}
                     title={t('ticket.place')}
                 />

@@ -39,7 +39,7 @@ function withoutSignal(state, signal) {
     };
 }
 
-/** A step that changes the trip log alone. */
+/** A step that changes the trip log. A section ends with its trip. */
 export function withLog(state, { log, records }) {
     return {
         announcements: [],
@@ -47,7 +47,14 @@ export function withLog(state, { log, records }) {
         state:
             log === state.log
                 ? state
-                : { ...state, log, section: log.isOpen ? state.section : null },
+                : {
+                      ...state,
+                      log,
+                      section:
+                          state.log.isOpen && !log.isOpen
+                              ? null
+                              : state.section,
+                  },
     };
 }
 
@@ -166,7 +173,7 @@ export function stepDrive(
         ...sectioned.announcements,
     ].map((each) => ({ ...each, t: fix.t }));
     const points = isHalt ? [{ ...position, link: 'halt' }] : believed;
-    const { log, records } = stepLog(state.log, {
+    const logged = stepLog(state.log, {
         announcements,
         limit: warnings.limit,
         points,
@@ -178,19 +185,15 @@ export function stepDrive(
             ? state.restingPlace
             : position;
     const haltedAt = isHalt ? position.t : state.haltedAt;
-
-    return {
-        announcements,
-        records,
-        state: {
-            ...state,
-            haltedAt,
-            log,
-            restingPlace,
-            section: state.log.isOpen && !log.isOpen ? null : section,
-            signal: 'good',
-            track,
-            warnings,
-        },
+    const moved = {
+        ...state,
+        haltedAt,
+        restingPlace,
+        section,
+        signal: 'good',
+        track,
+        warnings,
     };
+
+    return { ...withLog(moved, logged), announcements };
 }

@@ -1,3 +1,4 @@
+import { isWithin } from '@farbeam/functions/shared/time.js';
 import {
     damageFound,
     saveFailed,
@@ -50,7 +51,7 @@ export function createSaver(store, { clock, storage }) {
             if (entry.writing || !isBehind(entry)) continue;
             if (
                 entry.failedAt === null ||
-                Math.abs(clock.now() - entry.failedAt) >= RETRY_AFTER_MS
+                !isWithin(clock.now(), entry.failedAt, RETRY_AFTER_MS)
             ) {
                 entry.writing = catchUp(entry);
             }

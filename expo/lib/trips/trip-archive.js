@@ -1,3 +1,4 @@
+import { isWithin } from '@farbeam/functions/shared/time.js';
 import { createTripFiles } from './trip-files.js';
 
 const SAVE_EVERY_MS = 10_000;
@@ -84,7 +85,7 @@ export function createTripArchive({ clock, onSaveResult, ...tools }) {
         save,
         saveIfDue: () =>
             unwritten.length > 0 &&
-            Math.abs(clock.now() - triedAt) >= SAVE_EVERY_MS
+            !isWithin(clock.now(), triedAt, SAVE_EVERY_MS)
                 ? save()
                 : saving,
     };

@@ -2,7 +2,7 @@ import {
     hazardSchema,
     isoTimeSchema,
 } from '@farbeam/functions/shared/hazard.js';
-import { MINUTE_MS } from '@farbeam/functions/shared/time.js';
+import { isWithin, MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import { z } from 'zod';
 import { selectCurrentCountry } from '../drive/drive-selectors.js';
 import { pollAnswered, selectServerAheadMs } from './live-slice.js';
@@ -60,8 +60,7 @@ export function createLivePoller({ api, clock }, { dispatch, getState }) {
 
     function holds(mark, country, spanMs) {
         return (
-            mark?.country === country &&
-            Math.abs(clock.now() - mark.at) < spanMs
+            mark?.country === country && isWithin(clock.now(), mark.at, spanMs)
         );
     }
 

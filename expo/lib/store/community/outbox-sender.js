@@ -1,5 +1,5 @@
 import { REPORT_EVERY_MS } from '@farbeam/functions/shared/report.js';
-import { MINUTE_MS } from '@farbeam/functions/shared/time.js';
+import { isWithin, MINUTE_MS } from '@farbeam/functions/shared/time.js';
 import { isPlainObject } from 'es-toolkit';
 import { AppError } from '../../app-error.js';
 import { messageShown } from '../status/status-slice.js';
@@ -37,18 +37,17 @@ export function createOutboxSender(
     const failures = new Map();
     let isSending = false;
 
-    function isWithin(sinceMs, spanMs) {
-        return Math.abs(clock.now() - sinceMs) < spanMs;
-    }
-
     function mustWait({ id, kind }) {
         const failure = failures.get(id);
 
-        if (failure && isWithin(failure.at, failure.waitMs)) return true;
+        if (failure && isWithin(clock.now(), failure.at, failure.waitMs)) {
+            return true;
+        }
 
         return (
             kind === 'report' &&
             isWithin(
+                clock.now(),
                 selectOwnReports(getState()).findLast(
                     (item) => item.syncState === 'sent',
                 )?.settledAt,

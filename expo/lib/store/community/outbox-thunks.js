@@ -2,7 +2,7 @@ import {
     REPORT_EVERY_MS,
     VOTE_COUNTS,
 } from '@farbeam/functions/shared/report.js';
-import { toIso } from '@farbeam/functions/shared/time.js';
+import { isWithin, toIso } from '@farbeam/functions/shared/time.js';
 import {
     selectCurrentCountry,
     selectPosition,
@@ -50,9 +50,11 @@ export function selectReportObstacle(state) {
 export function report(type) {
     return (dispatch, getState, { clock }) => {
         const state = getState();
-        const isTooSoon =
-            Math.abs(clock.now() - selectOwnReports(state).at(-1)?.queuedAt) <
-            REPORT_EVERY_MS;
+        const isTooSoon = isWithin(
+            clock.now(),
+            selectOwnReports(state).at(-1)?.queuedAt,
+            REPORT_EVERY_MS,
+        );
         const refusal =
             selectReportObstacle(state) ?? (isTooSoon && 'one-a-minute');
 

@@ -1,4 +1,4 @@
-import { SECOND_MS, toIso } from '@farbeam/functions/shared/time.js';
+import { isWithin, SECOND_MS, toIso } from '@farbeam/functions/shared/time.js';
 import { AppError } from '../../app-error.js';
 import {
     endTake,
@@ -57,7 +57,7 @@ function recordClip(signal) {
             (isSaved) => isSaved || dispatch(haltRecording('saveFailed')),
         );
 
-        if (!signal.aborted && Math.abs(clock.now() - startMs) < SECOND_MS) {
+        if (!signal.aborted && isWithin(clock.now(), startMs, SECOND_MS)) {
             throw new Error('The camera ended the clip as soon as it began.');
         }
     };

@@ -1,9 +1,9 @@
 import { selectLanguage, selectVoiceLanguage } from '../device/device-slice.js';
 import {
-    selectCountryPack,
     selectDamagedCountry,
     selectHasPack,
     selectHasStalePack,
+    selectIsDownloading,
 } from '../packs/packs-slice.js';
 import { selectCurrentCountry, selectSignal } from './drive-selectors.js';
 
@@ -19,9 +19,7 @@ function packNotice(state, nowMs) {
 
     if (!country) return 'uncovered';
     if (!selectHasPack(state, country)) {
-        return selectCountryPack(state, country, nowMs).state === 'downloading'
-            ? 'downloading'
-            : 'noPack';
+        return selectIsDownloading(state, country) ? 'downloading' : 'noPack';
     }
     if (selectDamagedCountry(state)) return 'damagedPack';
 

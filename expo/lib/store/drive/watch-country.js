@@ -1,6 +1,6 @@
 import { countryAt } from '@farbeam/functions/shared/borders.js';
 import { metresBetween } from '@farbeam/functions/shared/geometry.js';
-import { selectCountryPack, selectHasPack } from '../packs/packs-slice.js';
+import { selectHasPack, selectIsDownloading } from '../packs/packs-slice.js';
 import { announce } from './announce.js';
 import { selectIsMoving, selectPosition } from './drive-selectors.js';
 import { driveChanged } from './drive-slice.js';
@@ -38,8 +38,7 @@ export function watchCountry() {
         }
         if (
             selectHasPack(getState(), country) ||
-            selectCountryPack(getState(), country, position.t).state ===
-                'downloading'
+            selectIsDownloading(getState(), country)
         ) {
             return;
         }

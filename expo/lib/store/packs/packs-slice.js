@@ -1,5 +1,10 @@
 import { COUNTRIES } from '@farbeam/functions/shared/countries.js';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@farbeam/functions/shared/time.js';
+import {
+    DAY_MS,
+    HOUR_MS,
+    isWithin,
+    SECOND_MS,
+} from '@farbeam/functions/shared/time.js';
 import { createSlice } from '@reduxjs/toolkit';
 
 const SHORTEST_PAUSE_MS = 30 * SECOND_MS;
@@ -84,11 +89,14 @@ function packState(packs, country, nowMs) {
 function isPausing(attempt, nowMs) {
     return (
         attempt !== undefined &&
-        Math.abs(nowMs - attempt.endedAt) <
+        isWithin(
+            nowMs,
+            attempt.endedAt,
             Math.min(
                 SHORTEST_PAUSE_MS * 2 ** attempt.setbacks,
                 LONGEST_PAUSE_MS,
-            )
+            ),
+        )
     );
 }
 
@@ -113,6 +121,10 @@ export function selectHasStalePack({ packs }, nowMs) {
 
 export function selectDamagedCountry({ packs }) {
     return Object.keys(packs.damaged)[0] ?? null;
+}
+
+export function selectIsDownloading({ packs }, country) {
+    return country in packs.progress;
 }
 
 export function selectHasPack({ packs }, country) {

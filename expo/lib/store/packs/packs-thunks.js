@@ -8,16 +8,13 @@ import {
     downloadStarted,
     packRemoved,
     selectCountryToRefresh,
+    selectIsDownloading,
     shelfChanged,
 } from './packs-slice.js';
 
 // On Android the limit covers the whole download, which may run over a rural mobile network.
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 const PROGRESS_STEPS = 20;
-
-function isDownloading({ packs }, country) {
-    return country in packs.progress;
-}
 
 function download(query) {
     return async (dispatch, getState, { api, shelf }) => {
@@ -27,7 +24,7 @@ function download(query) {
         });
 
         // The driver may have removed the country meanwhile.
-        if (!isDownloading(getState(), country)) return;
+        if (!selectIsDownloading(getState(), country)) return;
 
         try {
             await shelf.install(country, body, (share) =>
@@ -50,7 +47,7 @@ function download(query) {
 /** Fetches a country's changes, or its whole pack where they cannot be applied. */
 export function updatePack(country) {
     return async (dispatch, getState, { clock, shelf }) => {
-        if (isDownloading(getState(), country)) return;
+        if (selectIsDownloading(getState(), country)) return;
 
         const { damaged, installed } = getState().packs;
         const since = !damaged[country] && installed[country]?.version;
@@ -64,7 +61,7 @@ export function updatePack(country) {
             errorCode = error instanceof AppError ? error.code : 'storage';
         }
 
-        if (!isDownloading(getState(), country)) return;
+        if (!selectIsDownloading(getState(), country)) return;
         if (!errorCode) dispatch(shelfChanged(shelf.summaries()));
 
         dispatch(
